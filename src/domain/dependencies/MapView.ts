@@ -1,0 +1,3 @@
+import type { Position } from "./LocationService";
+
+export type MapViewProps = { initialCenter: Position };
