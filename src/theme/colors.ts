@@ -37,6 +37,7 @@ export const LIGHT_COLORS = {
   onFill: "#FFFFFF",
   onWarningFill: "#1C1917",
   scrim: "#1C1917",
+  cardOutline: "#FFFFFF00",
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -81,4 +82,5 @@ export const DARK_COLORS: Colors = {
   onFill: "#FFFFFF",
   onWarningFill: "#1C1917",
   scrim: "#1C1917",
+  cardOutline: "#FFFFFF0F",
 };

@@ -1,0 +1,38 @@
+import { StyleSheet } from "react-native";
+import { RADII } from "../theme/layout";
+import { Icon } from "./Icon";
+import type { IconName } from "./icons";
+import { SelectableSurface } from "./SelectableSurface";
+import { Text } from "./Text";
+
+type Props = { label: string; icon: IconName; isSelected: boolean; onPress: () => void };
+
+/** One option of a single choice, such as an update's category. */
+export function IconTile({ label, icon, isSelected, onPress }: Props) {
+  const color = isSelected ? "accentText" : "textPrimary";
+  return (
+    <SelectableSurface
+      role="radio"
+      aria-checked={isSelected}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Icon name={icon} size={24} color={color} isBold={isSelected} />
+      <Text variant="footnote" weight="600" color={color}>
+        {label}
+      </Text>
+    </SelectableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: 62,
+    minHeight: 78,
+    gap: 6,
+    padding: 4,
+    borderRadius: RADII.control,
+  },
+});

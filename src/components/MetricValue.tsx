@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+import type { ColorName } from "../theme/colors";
+import { Text } from "./Text";
+
+type Props = {
+  value: string;
+  unit?: string;
+  variant?: "display" | "metric" | "title3" | "headline";
+  color?: ColorName;
+};
+
+/** A value followed by its smaller unit. */
+export function MetricValue({ value, unit, variant = "metric", color }: Props) {
+  return (
+    <Text variant={variant} color={color}>
+      {value}
+      {unit ? (
+        <Text variant="footnote" color="textSecondary" style={styles.unit}>{` ${unit}`}</Text>
+      ) : null}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { letterSpacing: 0 },
+});

@@ -1,0 +1,29 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { Ref } from "react";
+import { KeyboardScrollView } from "./KeyboardScrollView";
+import { useRefreshControl, type RefreshHandler } from "./useRefreshControl";
+import { useScreenContentInsets } from "./useScreenContentInsets";
+
+type Props<Item> = Omit<
+  FlashListProps<Item>,
+  "onRefresh" | "refreshing" | "contentContainerStyle"
+> & {
+  onRefresh?: RefreshHandler;
+  ref?: Ref<FlashListRef<Item>>;
+};
+
+/** A `FlashList` with the insets, keyboard handling and pull to refresh of `ScreenScrollView`. */
+export function ScreenList<Item>({ onRefresh, ...listProps }: Props<Item>) {
+  const contentInsets = useScreenContentInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      contentContainerStyle={contentInsets}
+      refreshControl={refreshControl}
+      renderScrollComponent={KeyboardScrollView}
+      // FlashList's default would leave a newly inserted first item above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { BottomSheetModal, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
+import { useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStylesHook } from "../theme/createStylesHook";
+import { RADII } from "../theme/layout";
+import { IsInsideSheetContext } from "./IsInsideSheetContext";
+import { SheetScrim } from "./SheetScrim";
+
+const TALL_SNAP_POINTS = ["92%"];
+
+type Props = {
+  onClose: () => void;
+  isTall: boolean;
+  hasScrim: boolean;
+  canSwipeToClose: boolean;
+  children: ReactNode;
+};
+
+/** Presents the library's modal on mount. On unmount, the library animates it out of its portal. */
+export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, children }: Props) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  // onDismiss also fires after unmounting, when calling onClose could close the next sheet.
+  const onCloseRef = useRef<(() => void) | null>(null);
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  useEffect(() => {
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (hasScrim) Keyboard.dismiss();
+  }, [hasScrim]);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderScrim = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <SheetScrim {...backdropProps} onPress={requestClose} />
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default, true, merges the whole sheet into one screen reader element.
+      accessible={false}
+      stackBehavior="push"
+      topInset={top}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose={canSwipeToClose}
+      keyboardBehavior={isTall ? "extend" : "interactive"}
+      keyboardBlurBehavior="restore"
+      backdropComponent={hasScrim ? renderScrim : undefined}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={requestClose}
+    >
+      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  handle: { width: 40, height: 4, opacity: 0.5, backgroundColor: colors.borderStrong },
+}));
