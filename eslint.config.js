@@ -64,6 +64,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
     files: ["**/*.test.ts", "**/*.test.tsx"],
     rules: { "import/no-restricted-paths": "off" },
   },
