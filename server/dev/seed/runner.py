@@ -1,0 +1,21 @@
+from sqlalchemy import exists, select
+
+from dev.seed.alerts import seed_alerts
+from dev.seed.organization import seed_organization
+from sitewarden.config import Settings
+from sitewarden.database import open_database
+from sitewarden.users.models import User
+
+SEEDERS = [
+    seed_alerts,
+]
+
+
+async def seed_empty_database(settings: Settings) -> None:
+    """Adds the demo data in one transaction, unless the database has users."""
+    async with open_database(settings.database_url) as factory, factory.begin() as session:
+        if await session.scalar(select(exists(User))):
+            return
+        context = await seed_organization(session, settings)
+        for seed_feature in SEEDERS:
+            await seed_feature(session, context)

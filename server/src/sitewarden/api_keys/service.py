@@ -1,0 +1,30 @@
+import hashlib
+import secrets
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sitewarden.api_keys.models import ApiKey, ApiKeyScope
+from sitewarden.errors import InvalidTokenError
+
+
+async def create_api_key(session: AsyncSession, name: str, scope: ApiKeyScope) -> str:
+    """Returns the new key, which cannot be read back later."""
+    key = f"sw_{secrets.token_urlsafe(32)}"
+    session.add(ApiKey(name=name, scope=scope, key_hash=_hash_key(key)))
+    await session.flush()
+    return key
+
+
+async def authenticate_api_key(session: AsyncSession, key: str) -> ApiKeyScope:
+    scope = await session.scalar(
+        select(ApiKey.scope).where(ApiKey.key_hash == _hash_key(key), ApiKey.revoked_at.is_(None))
+    )
+    if scope is None:
+        raise InvalidTokenError("The API key is unknown or revoked.")
+    return scope
+
+
+def _hash_key(key: str) -> bytes:
+    # A key has 256 random bits, so it needs no slow password hash.
+    return hashlib.sha256(key.encode()).digest()

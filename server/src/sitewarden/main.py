@@ -1,0 +1,60 @@
+"""Assembles the application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from sitewarden.config import Settings
+from sitewarden.database import create_database_engine, create_session_factory
+from sitewarden.error_handlers import ErrorResponse, register_error_handlers
+from sitewarden.logs import RequestLogMiddleware, configure_logging
+from sitewarden.realtime.gateway import SocketGateway
+from sitewarden.realtime.listener import run_listener
+from sitewarden.realtime.openapi import document_live_events
+from sitewarden.registry import EVENT_SOURCES, ROUTERS
+
+MAX_JSON_BODY_BYTES = 5 * 1024 * 1024
+
+
+def create_api() -> FastAPI:
+    """Builds the routes and the OpenAPI document, which need no settings."""
+    app = FastAPI(
+        title="Sitewarden API",
+        version=version("sitewarden"),
+        lifespan=_run_lifespan,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        # The built-in documentation pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    document_live_events(app, EVENT_SOURCES)
+    register_error_handlers(app)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings.load_from_environment()
+    configure_logging()
+    app = create_api()
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.gateway = SocketGateway(settings, app.state.session_factory, EVENT_SOURCES)
+    app.mount("/socket.io", app.state.gateway.asgi_app)
+    return app
+
+
+@asynccontextmanager
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with run_listener(app.state.settings.database_url, app.state.engine, app.state.gateway):
+        yield
+    await app.state.engine.dispose()

@@ -1,0 +1,20 @@
+from importlib import import_module
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from sitewarden.config import DatabaseSettings
+from sitewarden.database import Base, build_engine_url
+
+# The registry imports every domain, which adds every table to Base.metadata.
+import_module("sitewarden.registry")
+
+database_url = (
+    context.config.attributes.get("database_url")
+    or DatabaseSettings.load_from_environment().database_url
+)
+
+with create_engine(build_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

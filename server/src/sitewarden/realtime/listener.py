@@ -1,0 +1,66 @@
+"""Forwards PostgreSQL notifications to this worker's sockets."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+import psycopg
+import structlog
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from sitewarden.database import CONNECT_TIMEOUT_SECONDS, build_libpq_url
+from sitewarden.realtime.events import CHANNEL, Notification
+from sitewarden.realtime.gateway import SocketGateway
+
+logger = structlog.get_logger()
+
+APPLICATION_NAME = "sitewarden-listener"
+RECONNECT_DELAY_SECONDS = 1
+
+
+@asynccontextmanager
+async def run_listener(
+    database_url: str, engine: AsyncEngine, gateway: SocketGateway
+) -> AsyncIterator[None]:
+    """Listens until the context exits. Entering waits for the first connection attempt."""
+    first_attempt = asyncio.Event()
+
+    async def forward_notifications() -> None:
+        while True:
+            try:
+                async with await _open_connection(database_url) as connection:
+                    await connection.execute(f"LISTEN {CHANNEL}")
+                    gateway.accept_sockets()
+                    first_attempt.set()
+                    async for message in connection.notifies():
+                        await gateway.emit_events(Notification.model_validate_json(message.payload))
+            except Exception:
+                logger.exception("listener_failed")
+                first_attempt.set()
+                # Events may have been missed. A disconnected app polls, and refetches on reconnect.
+                await gateway.drop_sockets()
+                # A database restart has closed the pooled connections as well.
+                await engine.dispose()
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    task = asyncio.create_task(forward_notifications())
+    try:
+        await first_attempt.wait()
+        yield
+    finally:
+        task.cancel()
+        with suppress(asyncio.CancelledError):
+            await task
+
+
+async def _open_connection(database_url: str) -> psycopg.AsyncConnection:
+    return await psycopg.AsyncConnection.connect(
+        build_libpq_url(database_url),
+        autocommit=True,
+        application_name=APPLICATION_NAME,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        # The connection only reads, so keepalive probes are what detects an unreachable server.
+        keepalives_idle=10,
+        keepalives_interval=5,
+        keepalives_count=3,
+    )

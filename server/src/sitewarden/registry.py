@@ -1,0 +1,28 @@
+"""What each domain contributes to the application."""
+
+from sitewarden.alerts.events import ALERT_EVENT_SOURCE
+from sitewarden.alerts.router import router as alerts_router
+from sitewarden.auth.router import router as auth_router
+from sitewarden.health.router import router as health_router
+from sitewarden.profile.router import router as profile_router
+from sitewarden.realtime.events import EventName
+from sitewarden.sites.events import SITE_EVENT_SOURCE
+from sitewarden.sites.router import router as sites_router
+from sitewarden.users.events import USER_EVENT_SOURCE
+from sitewarden.users.router import router as users_router
+
+ROUTERS = [
+    alerts_router,
+    auth_router,
+    health_router,
+    profile_router,
+    sites_router,
+    users_router,
+]
+
+EVENT_SOURCES = {
+    EventName.ALERT_NEW: ALERT_EVENT_SOURCE,
+    EventName.ALERT_UPDATED: ALERT_EVENT_SOURCE,
+    EventName.SITE_UPDATED: SITE_EVENT_SOURCE,
+    EventName.USER_UPDATED: USER_EVENT_SOURCE,
+}

@@ -1,0 +1,44 @@
+"""Base classes and field types of request and response bodies."""
+
+from datetime import UTC, date, datetime
+from typing import Annotated, Generic, TypeVar
+
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+Item = TypeVar("Item")
+
+# Trimmed text without NUL, which PostgreSQL cannot store. Length limits count code points.
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+ShortText = Annotated[Text, Field(min_length=1, max_length=200)]
+SearchText = Annotated[Text, Field(max_length=200)]
+ExternalId = ShortText
+
+# The bounds keep date arithmetic and time zone conversion from overflowing.
+Timestamp = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+]
+CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True
+    )
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, extra="forbid", allow_inf_nan=False
+    )
+
+
+class QueryModel(RequestModel):
+    """Query parameters; declare the handler's parameter as `Annotated[..., Query()]`."""
+
+    model_config = ConfigDict(extra="ignore")
+
+
+class ItemList(ResponseModel, Generic[Item]):
+    items: list[Item]

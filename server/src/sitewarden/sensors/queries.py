@@ -1,0 +1,41 @@
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import ARRAY, RowMapping, Uuid, any_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sitewarden.sensors.metrics import UNITS, get_reading_level
+from sitewarden.sensors.models import Sensor
+from sitewarden.sensors.schemas import LatestReading
+
+SELECT_ACTIVE_SENSORS = (
+    select(Sensor.__table__)
+    .where(Sensor.site_id == any_(bindparam("site_ids", type_=ARRAY(Uuid))), Sensor.active)
+    .order_by(Sensor.metric, Sensor.name, Sensor.id)
+)
+
+
+async def load_active_sensors(
+    session: AsyncSession, site_ids: list[UUID]
+) -> defaultdict[UUID, list[RowMapping]]:
+    """Maps each site id to the rows of its active sensors."""
+    result = await session.execute(SELECT_ACTIVE_SENSORS, {"site_ids": site_ids})
+    sensors_by_site_id: defaultdict[UUID, list[RowMapping]] = defaultdict(list)
+    for sensor in result.mappings():
+        sensors_by_site_id[sensor["site_id"]].append(sensor)
+    return sensors_by_site_id
+
+
+def build_latest_reading(sensor: RowMapping) -> LatestReading:
+    """`sensor` is the row of a sensor that has at least one reading."""
+    value = sensor["latest_value"]
+    return LatestReading(
+        sensor_id=sensor["id"],
+        site_id=sensor["site_id"],
+        name=sensor["name"],
+        metric=sensor["metric"],
+        unit=UNITS[sensor["metric"]],
+        value=value,
+        at=sensor["latest_at"],
+        level=get_reading_level(value, sensor["warning_threshold"], sensor["critical_threshold"]),
+    )

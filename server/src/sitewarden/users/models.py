@@ -1,0 +1,34 @@
+from enum import StrEnum, auto
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from sitewarden.database import Record
+from sitewarden.sites.models import Site
+
+
+class Role(StrEnum):
+    WORKER = auto()
+    SUPERVISOR = auto()
+    STOREKEEPER = auto()
+
+
+class User(Record):
+    __tablename__ = "users"
+    __table_args__ = (
+        # Deferred, so that one batch can exchange two users' addresses.
+        UniqueConstraint("email", deferrable=True, initially="DEFERRED"),
+        Index(None, "display_name", "id"),
+    )
+
+    external_id: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str]
+    display_name: Mapped[str]
+    role: Mapped[Role]
+    trade: Mapped[str]
+    phone: Mapped[str | None]
+    photo_path: Mapped[str | None]
+    share_location: Mapped[bool] = mapped_column(default=False)
+    active: Mapped[bool] = mapped_column(default=True)
+
+    sites: Mapped[list[Site]] = relationship(secondary="site_assignments", lazy="raise")
