@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     flexDirection: "row",
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: RADII.pill,
   },
   label: { flexShrink: 1 },

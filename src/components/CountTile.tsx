@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { RADII } from "../theme/layout";
+import { MIN_TOUCH_TARGET, RADII } from "../theme/layout";
 import { SelectableSurface } from "./SelectableSurface";
 import { Text } from "./Text";
 
@@ -24,5 +24,11 @@ export function CountTile({ label, count, isSelected, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: 60, minHeight: 56, padding: 4, borderRadius: RADII.control },
+  tile: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: 56,
+    padding: 2,
+    borderRadius: RADII.control,
+  },
 });

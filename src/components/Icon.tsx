@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import type { ColorName } from "../theme/colors";
 import { useTheme } from "../theme/ThemeProvider";
-import { ICON_ROTATIONS, ICONS, type IconName } from "./icons";
+import { ICON_TRANSFORMS, ICONS, type IconName } from "./icons";
 
 type Props = { name: IconName; size?: number; color?: ColorName; isBold?: boolean };
 
@@ -9,9 +9,8 @@ type Props = { name: IconName; size?: number; color?: ColorName; isBold?: boolea
 export function Icon({ name, size = 20, color = "textPrimary", isBold }: Props) {
   const { colors } = useTheme();
   const Glyph = ICONS[name];
-  const rotate = ICON_ROTATIONS[name];
   return (
-    <View aria-hidden style={rotate && { transform: [{ rotate }] }}>
+    <View aria-hidden style={{ transform: ICON_TRANSFORMS[name] ?? [] }}>
       <Glyph size={size} color={colors[color]} variant={isBold ? "Bold" : "Linear"} />
     </View>
   );

@@ -7,7 +7,7 @@ import { SpringPressable } from "./SpringPressable";
 import { Text } from "./Text";
 
 /** At font scale 1. `trailing` wraps below the text instead of making it narrower than this. */
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH = 135;
 
 type Props = AccessibilityProps & {
   title: string;

@@ -52,13 +52,13 @@ export function MetricCard({
         {isCompact ? (
           status
         ) : (
-          <Text variant="label" numberOfLines={1} style={styles.label}>
+          <Text variant="label" style={styles.label}>
             {label}
           </Text>
         )}
       </View>
       {isCompact && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" style={styles.compactLabel}>
           {label}
         </Text>
       )}
@@ -79,11 +79,14 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, gap: 1, padding: SPACING.rowPadding },
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     gap: 8,
     marginBottom: 7,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
+  // Extends into the padding so that "Temperature" fits on a 360 dp screen.
+  compactLabel: { marginRight: -10 },
   valueRow: { alignItems: "center", justifyContent: "space-between" },
 });

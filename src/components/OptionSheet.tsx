@@ -26,7 +26,11 @@ export function OptionSheet<Value extends string | number | null | undefined>({
       <View role="radiogroup" style={styles.options}>
         {options.map(({ value, ...rowProps }, index) => (
           <Fragment key={String(value)}>
-            {index > 0 && <Divider inset={SPACING.rowPadding} />}
+            {index > 0 && (
+              <View style={styles.divider}>
+                <Divider />
+              </View>
+            )}
             <OptionRow
               {...rowProps}
               isSelected={value === selectedValue}
@@ -44,4 +48,5 @@ export function OptionSheet<Value extends string | number | null | undefined>({
 
 const styles = StyleSheet.create({
   options: { marginHorizontal: -SPACING.rowPadding },
+  divider: { paddingHorizontal: SPACING.rowPadding },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_TARGET } from "../theme/layout";
+import { MIN_TOUCH_TARGET, SPACING } from "../theme/layout";
 import { Icon } from "./Icon";
 import { SpringPressable } from "./SpringPressable";
 import { TextInput, type TextInputProps } from "./TextInput";
@@ -40,8 +40,9 @@ export function SearchField(inputProps: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 12, paddingRight: 0 },
+  field: { gap: 12 },
   clearButton: {
+    marginRight: -SPACING.rowPadding,
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     alignItems: "center",

@@ -34,7 +34,10 @@ export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, childre
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
 
   useEffect(() => {
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Without dismiss(), a sheet that has not started opening would remain in the portal.
+    return () => modal?.dismiss();
   }, []);
 
   useEffect(() => {

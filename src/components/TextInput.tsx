@@ -1,5 +1,4 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { use, type ComponentType, type Ref } from "react";
+import { use, type Ref } from "react";
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -7,11 +6,9 @@ import {
 import { createStylesHook } from "../theme/createStylesHook";
 import { useTheme } from "../theme/ThemeProvider";
 import { IsInsideSheetContext } from "./IsInsideSheetContext";
+import { SheetTextInput } from "./SheetTextInput";
 
 export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
-
-// The library types its ref as Gesture Handler's wrapper, but forwards the native input.
-const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 
 /** A themed input without a frame. Inside a sheet it makes the sheet rise with the keyboard. */
 export function TextInput({ style, ...inputProps }: TextInputProps) {

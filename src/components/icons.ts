@@ -7,10 +7,9 @@ import ArrowRight from "iconsax-react-nativejs/dist/esm/ArrowRight";
 import ArrowRight2 from "iconsax-react-nativejs/dist/esm/ArrowRight2";
 import ArrowSwapHorizontal from "iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal";
 import ArrowUp2 from "iconsax-react-nativejs/dist/esm/ArrowUp2";
-import Award from "iconsax-react-nativejs/dist/esm/Award";
 import Book1 from "iconsax-react-nativejs/dist/esm/Book1";
 import Box from "iconsax-react-nativejs/dist/esm/Box";
-import Buildings from "iconsax-react-nativejs/dist/esm/Buildings";
+import Buildings2 from "iconsax-react-nativejs/dist/esm/Buildings2";
 import Calendar from "iconsax-react-nativejs/dist/esm/Calendar";
 import Call from "iconsax-react-nativejs/dist/esm/Call";
 import Camera from "iconsax-react-nativejs/dist/esm/Camera";
@@ -40,8 +39,9 @@ import InfoCircle from "iconsax-react-nativejs/dist/esm/InfoCircle";
 import Keyboard from "iconsax-react-nativejs/dist/esm/Keyboard";
 import Location from "iconsax-react-nativejs/dist/esm/Location";
 import Lock from "iconsax-react-nativejs/dist/esm/Lock";
-import Logout from "iconsax-react-nativejs/dist/esm/Logout";
+import LogoutCurve from "iconsax-react-nativejs/dist/esm/LogoutCurve";
 import Map1 from "iconsax-react-nativejs/dist/esm/Map1";
+import Medal from "iconsax-react-nativejs/dist/esm/Medal";
 import MessageText from "iconsax-react-nativejs/dist/esm/MessageText";
 import MinusCircle from "iconsax-react-nativejs/dist/esm/MinusCirlce";
 import Mobile from "iconsax-react-nativejs/dist/esm/Mobile";
@@ -50,10 +50,9 @@ import More from "iconsax-react-nativejs/dist/esm/More";
 import Notification from "iconsax-react-nativejs/dist/esm/Notification";
 import Personalcard from "iconsax-react-nativejs/dist/esm/Personalcard";
 import Profile2User from "iconsax-react-nativejs/dist/esm/Profile2User";
-import Radar from "iconsax-react-nativejs/dist/esm/Radar";
 import Radar2 from "iconsax-react-nativejs/dist/esm/Radar2";
 import Radio from "iconsax-react-nativejs/dist/esm/Radio";
-import Refresh2 from "iconsax-react-nativejs/dist/esm/Refresh2";
+import Refresh from "iconsax-react-nativejs/dist/esm/Refresh";
 import Ruler from "iconsax-react-nativejs/dist/esm/Ruler";
 import ScanBarcode from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 import SearchNormal1 from "iconsax-react-nativejs/dist/esm/SearchNormal1";
@@ -62,6 +61,7 @@ import Setting2 from "iconsax-react-nativejs/dist/esm/Setting2";
 import ShieldTick from "iconsax-react-nativejs/dist/esm/ShieldTick";
 import Sms from "iconsax-react-nativejs/dist/esm/Sms";
 import Sound from "iconsax-react-nativejs/dist/esm/Sound";
+import Speedometer from "iconsax-react-nativejs/dist/esm/Speedometer";
 import Sun1 from "iconsax-react-nativejs/dist/esm/Sun1";
 import Task from "iconsax-react-nativejs/dist/esm/Task";
 import TickCircle from "iconsax-react-nativejs/dist/esm/TickCircle";
@@ -72,6 +72,7 @@ import User from "iconsax-react-nativejs/dist/esm/User";
 import Warning2 from "iconsax-react-nativejs/dist/esm/Warning2";
 import Wind from "iconsax-react-nativejs/dist/esm/Wind";
 import Wind2 from "iconsax-react-nativejs/dist/esm/Wind2";
+import type { ViewStyle } from "react-native";
 import type { StatusTone } from "../theme/tones";
 
 export const ICONS = {
@@ -83,10 +84,9 @@ export const ICONS = {
   ArrowRight2,
   ArrowSwapHorizontal,
   ArrowUp2,
-  Award,
   Book1,
   Box,
-  Buildings,
+  Buildings2,
   Calendar,
   Call,
   Camera,
@@ -117,8 +117,9 @@ export const ICONS = {
   Keyboard,
   Location,
   Lock,
-  Logout,
+  LogoutCurve,
   Map1,
+  Medal,
   MessageText,
   MinusCircle,
   Mobile,
@@ -127,10 +128,9 @@ export const ICONS = {
   Notification,
   Personalcard,
   Profile2User,
-  Radar,
   Radar2,
   Radio,
-  Refresh2,
+  Refresh,
   Ruler,
   ScanBarcode,
   SearchNormal1,
@@ -139,6 +139,7 @@ export const ICONS = {
   ShieldTick,
   Sms,
   Sound,
+  Speedometer,
   Sun1,
   Task,
   TickCircle,
@@ -154,9 +155,9 @@ export const ICONS = {
 export type IconName = keyof typeof ICONS;
 
 /** Iconsax has neither a plain cross nor an "i", so both are rotations of other icons. */
-export const ICON_ROTATIONS: Partial<Record<IconName, `${number}deg`>> = {
-  Close: "45deg",
-  Info: "180deg",
+export const ICON_TRANSFORMS: Partial<Record<IconName, ViewStyle["transform"]>> = {
+  Close: [{ rotate: "45deg" }, { scale: 1.25 }],
+  Info: [{ rotate: "180deg" }],
 };
 
 export const TONE_ICONS: Record<StatusTone, IconName> = {
