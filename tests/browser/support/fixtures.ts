@@ -10,6 +10,8 @@ export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const EXPECTED_MESSAGE_PATTERNS = [
   // Chromium logs every 4xx and 5xx response, including those that the app handles.
   /^Failed to load resource/,
+  // Software rendering logs this for the charts' WebGL canvases.
+  /GPU stall due to ReadPixels/,
 ];
 
 function isUnexpectedWarning(message: ConsoleMessage): boolean {
