@@ -1,5 +1,6 @@
 import { createDeviceFakes } from "../../dev/fakes/createDeviceFakes";
 import type { AppDependencies } from "../../src/domain/dependencies/AppDependencies";
+import { NativeMapView } from "../../src/infrastructure/map/NativeMapView";
 import { createFakeDatePicker } from "./fakes/fakeDatePicker";
 import { createFakeDocumentPicker } from "./fakes/fakeDocumentPicker";
 import { createFakeFileStorage } from "./fakes/fakeFileStorage";
@@ -17,7 +18,7 @@ type Options = Partial<Pick<AppDependencies, "apiUrl" | "httpAdapter" | "MapView
 export function createTestDependencies({
   apiUrl = "http://api.invalid",
   httpAdapter = nodeHttpAdapter,
-  MapView = null,
+  MapView = NativeMapView,
 }: Options = {}) {
   const deviceFakes = createDeviceFakes();
   const files = createFakeFileStorage();

@@ -1,5 +1,6 @@
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
+import { installFakeTileArchive } from "../fakes/fakeTileArchive";
 
 // No layout event fires under Jest, and an unmeasured sheet never opens or closes.
 jest.mock("@gorhom/bottom-sheet/src/hooks/useAnimatedLayout", () => ({
@@ -45,3 +46,4 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => jest.requireMock("@react-native-async-storage/async-storage").clear());
+beforeEach(() => void installFakeTileArchive());
