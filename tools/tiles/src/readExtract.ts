@@ -1,4 +1,5 @@
 import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import type { Feature } from "geojson";
 import { OSMTransform } from "osm-pbf-parser-node";
@@ -18,6 +19,7 @@ const DEGREES_PER_HEADER_UNIT = 1e-9;
 async function readElements(path: string): Promise<OsmElement[]> {
   const blocks: OsmElement[][] = [];
   try {
+    if ((await stat(path)).size === 0) throw new Error("the file is empty");
     await pipeline(
       createReadStream(path),
       new OSMTransform(),
