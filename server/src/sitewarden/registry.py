@@ -4,6 +4,7 @@ from sitewarden.alerts.events import ALERT_EVENT_SOURCE
 from sitewarden.alerts.router import router as alerts_router
 from sitewarden.auth.router import router as auth_router
 from sitewarden.health.router import router as health_router
+from sitewarden.locations.router import router as locations_router
 from sitewarden.profile.router import router as profile_router
 from sitewarden.realtime.events import EventName
 from sitewarden.sites.events import SITE_EVENT_SOURCE
@@ -15,6 +16,7 @@ ROUTERS = [
     alerts_router,
     auth_router,
     health_router,
+    locations_router,
     profile_router,
     sites_router,
     users_router,

@@ -9,11 +9,13 @@ from celery import Celery
 from sitewarden.auth.tasks import delete_expired_sign_in_data
 from sitewarden.config import Settings
 from sitewarden.database import SessionFactory, open_database
+from sitewarden.locations.tasks import delete_expired_locations
 from sitewarden.logs import configure_logging
 
 Task = Callable[[SessionFactory, Settings], Awaitable[None]]
 
 TASK_INTERVALS: dict[Task, timedelta] = {
+    delete_expired_locations: timedelta(minutes=5),
     delete_expired_sign_in_data: timedelta(hours=1),
 }
 
