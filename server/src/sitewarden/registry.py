@@ -7,6 +7,7 @@ from sitewarden.health.router import router as health_router
 from sitewarden.locations.router import router as locations_router
 from sitewarden.profile.router import router as profile_router
 from sitewarden.realtime.events import EventName
+from sitewarden.sensors.router import router as sensors_router
 from sitewarden.sites.events import SITE_EVENT_SOURCE
 from sitewarden.sites.router import router as sites_router
 from sitewarden.users.events import USER_EVENT_SOURCE
@@ -18,6 +19,7 @@ ROUTERS = [
     health_router,
     locations_router,
     profile_router,
+    sensors_router,
     sites_router,
     users_router,
 ]

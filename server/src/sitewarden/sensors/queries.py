@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, RowMapping, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sitewarden.sensors.metrics import UNITS, get_reading_level
+from sitewarden.sensors.metrics import METRICS, get_reading_level
 from sitewarden.sensors.models import Sensor
 from sitewarden.sensors.schemas import LatestReading
 
@@ -34,7 +34,7 @@ def build_latest_reading(sensor: RowMapping) -> LatestReading:
         site_id=sensor["site_id"],
         name=sensor["name"],
         metric=sensor["metric"],
-        unit=UNITS[sensor["metric"]],
+        unit=METRICS[sensor["metric"]].unit,
         value=value,
         at=sensor["latest_at"],
         level=get_reading_level(value, sensor["warning_threshold"], sensor["critical_threshold"]),
