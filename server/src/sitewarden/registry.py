@@ -5,11 +5,14 @@ from sitewarden.alerts.router import router as alerts_router
 from sitewarden.auth.router import router as auth_router
 from sitewarden.health.router import router as health_router
 from sitewarden.locations.router import router as locations_router
+from sitewarden.media.router import router as media_router
 from sitewarden.profile.router import router as profile_router
 from sitewarden.realtime.events import EventName
 from sitewarden.sensors.router import router as sensors_router
 from sitewarden.sites.events import SITE_EVENT_SOURCE
 from sitewarden.sites.router import router as sites_router
+from sitewarden.updates.events import COMMENT_EVENT_SOURCE, UPDATE_EVENT_SOURCE
+from sitewarden.updates.router import router as updates_router
 from sitewarden.users.events import USER_EVENT_SOURCE
 from sitewarden.users.router import router as users_router
 
@@ -18,15 +21,19 @@ ROUTERS = [
     auth_router,
     health_router,
     locations_router,
+    media_router,
     profile_router,
     sensors_router,
     sites_router,
+    updates_router,
     users_router,
 ]
 
 EVENT_SOURCES = {
     EventName.ALERT_NEW: ALERT_EVENT_SOURCE,
     EventName.ALERT_UPDATED: ALERT_EVENT_SOURCE,
+    EventName.COMMENT_NEW: COMMENT_EVENT_SOURCE,
     EventName.SITE_UPDATED: SITE_EVENT_SOURCE,
+    EventName.UPDATE_NEW: UPDATE_EVENT_SOURCE,
     EventName.USER_UPDATED: USER_EVENT_SOURCE,
 }

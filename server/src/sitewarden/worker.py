@@ -11,12 +11,14 @@ from sitewarden.config import Settings
 from sitewarden.database import SessionFactory, open_database
 from sitewarden.locations.tasks import delete_expired_locations
 from sitewarden.logs import configure_logging
+from sitewarden.media.tasks import delete_expired_uploads
 
 Task = Callable[[SessionFactory, Settings], Awaitable[None]]
 
 TASK_INTERVALS: dict[Task, timedelta] = {
     delete_expired_locations: timedelta(minutes=5),
     delete_expired_sign_in_data: timedelta(hours=1),
+    delete_expired_uploads: timedelta(hours=6),
 }
 
 settings = Settings.load_from_environment()

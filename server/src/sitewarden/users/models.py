@@ -1,6 +1,6 @@
 from enum import StrEnum, auto
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sitewarden.database import Record
@@ -27,7 +27,11 @@ class User(Record):
     role: Mapped[Role]
     trade: Mapped[str]
     phone: Mapped[str | None]
-    photo_path: Mapped[str | None]
+    # `users` and `media_files` reference each other, so this constraint is separate and deferred.
+    photo_path: Mapped[str | None] = mapped_column(
+        ForeignKey("media_files.path", use_alter=True, deferrable=True, initially="DEFERRED"),
+        index=True,
+    )
     share_location: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
 
