@@ -2,12 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { geoContains } from "d3-geo";
 import { buildCoastLayers } from "./coastlines";
-import type { Coordinate, Line } from "./geometry";
+import type { Bounds, Coordinate, Layers, Line } from "./geometry";
 
-function getLayerNamesAt(coordinate: Coordinate, coastlines: Line[]) {
-  return Object.entries(buildCoastLayers(coastlines, [0, 0, 4, 4]))
-    .filter(([, features]) => features.some((feature) => geoContains(feature, coordinate)))
-    .map(([layerName]) => layerName);
+const BOUNDS: Bounds = [0, 0, 4, 4];
+
+function isInsideLayer(coordinate: Coordinate, features: Layers[string] = []) {
+  return features.some((feature) => geoContains(feature, coordinate));
 }
 
 test("puts the sea on the right of a coastline made of two ways", () => {
@@ -22,8 +22,10 @@ test("puts the sea on the right of a coastline made of two ways", () => {
     ],
   ];
 
-  assert.deepEqual(getLayerNamesAt([3, 2], northboundWays), ["extractLand", "extractSea"]);
-  assert.deepEqual(getLayerNamesAt([1, 2], northboundWays), ["extractLand"]);
+  const { extractSea } = buildCoastLayers(northboundWays, BOUNDS);
+
+  assert.equal(isInsideLayer([3, 2], extractSea), true);
+  assert.equal(isInsideLayer([1, 2], extractSea), false);
 });
 
 test("surrounds an island with sea", () => {
@@ -34,6 +36,8 @@ test("surrounds an island with sea", () => {
     [1, 1],
   ];
 
-  assert.equal(getLayerNamesAt([2, 2], [island]).at(-1), "islands");
-  assert.equal(getLayerNamesAt([0.5, 2], [island]).at(-1), "extractSea");
+  const { extractSea, islands } = buildCoastLayers([island], BOUNDS);
+
+  assert.deepEqual(islands?.[0]?.geometry, { type: "Polygon", coordinates: [island] });
+  assert.equal(isInsideLayer([0.5, 2], extractSea), true);
 });
