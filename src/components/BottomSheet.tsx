@@ -7,6 +7,9 @@ import { IconButton } from "./IconButton";
 import { SheetModal } from "./SheetModal";
 import { useBottomPadding } from "./useBottomPadding";
 
+/** The height of the library's default handle. */
+const HANDLE_HEIGHT = 24;
+
 type Props = {
   isOpen: boolean;
   /** Called by the close button, the scrim, Android's back button and a completed swipe. */
@@ -20,6 +23,7 @@ type Props = {
   hasScrim?: boolean;
   /** Pass false while `onClose` may leave the sheet open, such as to confirm discarding a draft. */
   canSwipeToClose?: boolean;
+  onHeightChange?: (height: number) => void;
   /** Rendered in a portal: only the contexts above `BottomSheetModalProvider` are available. */
   children: ReactNode;
 };
@@ -33,6 +37,7 @@ export function BottomSheet({
   isTall = false,
   hasScrim = true,
   canSwipeToClose = true,
+  onHeightChange,
   children,
 }: Props) {
   const paddingBottom = useBottomPadding();
@@ -44,6 +49,7 @@ export function BottomSheet({
       aria-label={title}
       aria-modal={hasScrim}
       onAccessibilityEscape={onClose}
+      onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
       style={[styles.content, isTall ? styles.tallContent : { paddingBottom }]}
     >
       <View style={styles.titleRow}>

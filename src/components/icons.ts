@@ -41,6 +41,7 @@ import Location from "iconsax-react-nativejs/dist/esm/Location";
 import Lock from "iconsax-react-nativejs/dist/esm/Lock";
 import LogoutCurve from "iconsax-react-nativejs/dist/esm/LogoutCurve";
 import Map1 from "iconsax-react-nativejs/dist/esm/Map1";
+import Maximize from "iconsax-react-nativejs/dist/esm/Maximize";
 import Medal from "iconsax-react-nativejs/dist/esm/Medal";
 import MessageText from "iconsax-react-nativejs/dist/esm/MessageText";
 import MinusCircle from "iconsax-react-nativejs/dist/esm/MinusCirlce";
@@ -119,6 +120,7 @@ export const ICONS = {
   Lock,
   LogoutCurve,
   Map1,
+  Maximize,
   Medal,
   MessageText,
   MinusCircle,
