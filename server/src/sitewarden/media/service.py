@@ -104,3 +104,4 @@ async def delete_unreferenced_media(
         lambda _: remove_files(settings.media_directory, deleted_paths),
         once=True,
     )
+    event.listen(session.sync_session, "after_rollback", lambda _: deleted_paths.clear(), once=True)
