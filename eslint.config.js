@@ -13,7 +13,9 @@ const LAYERS = [
   ["domain", "theme", "utils"],
 ];
 
-const toPaths = (directories) => directories.map((directory) => `./src/${directory}`);
+/** `api/generated` belongs to no layer, so every directory may use its types. */
+const toPaths = (directories) =>
+  directories.map((directory) => (directory === "api" ? "./src/api/*" : `./src/${directory}/**`));
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: toPaths(layer),
@@ -60,6 +62,10 @@ module.exports = defineConfig([
     files: ["**/*.ts", "**/*.tsx"],
     rules: {
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
     },
   },

@@ -2,7 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import { TextField } from "./TextField";
 
 test("counts the characters against maxLength", () => {
-  render(<TextField label="Note" value="Dust" maxLength={2000} hasCounter />);
+  render(<TextField label="Note" value="Dust" characterLimit={2000} />);
 
   expect(screen.getByText("4 / 2,000")).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../theme/layout";
+import { countCharacters } from "../utils/text";
 import { FormField } from "./FormField";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
@@ -15,8 +16,8 @@ type Props = TextInputProps & {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   icon?: IconName;
-  /** Shows the length of `value` against `maxLength`. */
-  hasCounter?: boolean;
+  /** Shows a counter. Unlike `maxLength`, it counts as the server does and cuts no pasted text. */
+  characterLimit?: number;
   hint?: string;
   error?: string;
   /** Shows the error outline when the message appears elsewhere. */
@@ -29,7 +30,7 @@ export function TextField({
   label,
   isLabelHidden,
   icon,
-  hasCounter,
+  characterLimit,
   hint,
   error,
   isInvalid,
@@ -41,11 +42,10 @@ export function TextField({
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
   const surfaceStyle = useInputSurfaceStyle({ isFocused, isInvalid: isInvalid || Boolean(error) });
-  const { value, maxLength, multiline } = inputProps;
-  const counter =
-    hasCounter && maxLength
-      ? `${COUNT_FORMAT.format(value.length)} / ${COUNT_FORMAT.format(maxLength)}`
-      : undefined;
+  const { value, multiline } = inputProps;
+  const counter = characterLimit
+    ? `${COUNT_FORMAT.format(countCharacters(value))} / ${COUNT_FORMAT.format(characterLimit)}`
+    : undefined;
 
   return (
     <FormField

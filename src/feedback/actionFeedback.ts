@@ -1,0 +1,13 @@
+import { getErrorMessage } from "../api/errorMessages";
+import { triggerHaptic } from "./haptics";
+import { showToast } from "./toasts";
+
+export function reportSuccess(message: string): void {
+  triggerHaptic("success");
+  showToast({ tone: "success", message });
+}
+
+export function reportFailure(error: unknown): void {
+  triggerHaptic("error");
+  showToast({ tone: "critical", message: getErrorMessage(error) });
+}

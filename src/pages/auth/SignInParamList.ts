@@ -1,0 +1,4 @@
+export type SignInParamList = {
+  SignIn: undefined;
+  CodeEntry: { email: string };
+};

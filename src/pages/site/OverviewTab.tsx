@@ -1,0 +1,19 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { CachedDataBanner } from "../../components/CachedDataBanner";
+import { ScreenScrollView } from "../../components/ScreenScrollView";
+import { useSitesQuery } from "../../services/siteService";
+import { OpenAlertsSection } from "../alerts/OpenAlertsSection";
+import type { SiteTabProps } from "./SiteTabProps";
+
+export function OverviewTab({ site }: SiteTabProps) {
+  const queryClient = useQueryClient();
+  const sitesQuery = useSitesQuery();
+  return (
+    <>
+      <CachedDataBanner query={sitesQuery} />
+      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
+        <OpenAlertsSection site={site} />
+      </ScreenScrollView>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComponentType } from "react";
+import type { SiteResponse } from "../../api/generated";
+import type { IconName } from "../../components/icons";
+import { OverviewTab } from "./OverviewTab";
+import type { SiteTab, SiteTabProps } from "./SiteTabProps";
+
+type SiteTabDefinition = {
+  value: SiteTab;
+  label: string;
+  icon: IconName;
+  Content: ComponentType<SiteTabProps>;
+};
+
+const SITE_TABS: SiteTabDefinition[] = [
+  { value: "overview", label: "Overview", icon: "Category", Content: OverviewTab },
+];
+
+/** The server has already limited `site.features` to those that the user's role may use. */
+export function listSiteTabs(site: SiteResponse): SiteTabDefinition[] {
+  return SITE_TABS.filter(({ value }) => value === "overview" || site.features.includes(value));
+}

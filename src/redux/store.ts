@@ -1,0 +1,27 @@
+import { combineSlices, configureStore, type Action, type ThunkAction } from "@reduxjs/toolkit";
+import { useDispatch, useSelector, useStore } from "react-redux";
+import type { AppDependencies } from "../domain/dependencies/AppDependencies";
+import { sessionSlice } from "./sessionSlice";
+
+const rootReducer = combineSlices(sessionSlice);
+
+export function createAppStore(dependencies: AppDependencies) {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  AppDependencies,
+  Action
+>;
+
+export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();

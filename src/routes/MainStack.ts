@@ -1,0 +1,26 @@
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { AlertDetailScreen } from "../pages/alerts/AlertDetailScreen";
+import { SiteDetailScreen } from "../pages/site/SiteDetailScreen";
+import { MainTabs } from "./MainTabs";
+
+// On iOS, `presentation: "modal"` would cover the app's sheets and toasts.
+export const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
+
+export const MainStack = createNativeStackNavigator({
+  initialRouteName: "Tabs",
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: MainTabs,
+    AlertDetail: { screen: AlertDetailScreen, linking: "alerts/:alertId" },
+    SiteDetail: { screen: SiteDetailScreen, linking: "sites/:siteId/:tab?" },
+  },
+});
+
+export type MainParamList = StaticParamList<typeof MainStack>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MainParamList {}
+  }
+}

@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { AlertsScreen } from "../pages/alerts/AlertsScreen";
+import { MapScreen } from "../pages/map/MapScreen";
+import { ProfileScreen } from "../pages/profile/ProfileScreen";
+import { TabBar } from "./tabBar/TabBar";
+
+export const MainTabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Map: { screen: MapScreen, linking: "map" },
+    Alerts: { screen: AlertsScreen, linking: "alerts" },
+    Profile: { screen: ProfileScreen, linking: "profile" },
+  },
+});

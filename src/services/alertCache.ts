@@ -1,0 +1,76 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { AlertPayload, AlertResponse, AlertState, Severity } from "../api/generated";
+import { patchQueryData } from "./queryCache/cacheUpdates";
+import { hasPagedItem, prependPagedItem, updatePagedItems } from "./queryCache/pagedQueries";
+import type { LiveEventContext } from "./realtime/LiveEventContext";
+import { SITES_QUERY_KEY } from "./siteService";
+
+export type AlertFilters = {
+  siteId?: string;
+  severity?: Severity;
+  state?: AlertState;
+  unresolved?: boolean;
+};
+
+export const ALERTS_QUERY_KEY = ["alerts"] as const;
+/** Followed by the `AlertFilters`. */
+export const ALERT_LISTS_QUERY_KEY = [...ALERTS_QUERY_KEY, "list"] as const;
+/** Followed by the alert's id. */
+export const ALERT_DETAILS_QUERY_KEY = [...ALERTS_QUERY_KEY, "detail"] as const;
+export const UNREAD_COUNT_QUERY_KEY = [...ALERTS_QUERY_KEY, "unreadCount"] as const;
+
+/** Merges `changes` into every cached copy of one alert. Other rows keep their identity. */
+export function patchAlert(
+  queryClient: QueryClient,
+  alertId: string,
+  changes: Partial<AlertResponse>,
+): void {
+  const applyChanges = (alert: AlertResponse) =>
+    alert.id === alertId ? { ...alert, ...changes } : alert;
+  updatePagedItems(queryClient, ALERT_LISTS_QUERY_KEY, applyChanges);
+  patchQueryData(queryClient, [...ALERT_DETAILS_QUERY_KEY, alertId], applyChanges);
+}
+
+export function handleNewAlert(alert: AlertPayload, context: LiveEventContext): void {
+  const { queryClient, scheduleRefetch } = context;
+  const row: AlertResponse = { ...alert, readBy: {}, allowedActions: [] };
+  for (const { listKey, filters, isFetching } of listCachedLists(queryClient)) {
+    if (!matchesFilters(alert, filters)) continue;
+    prependPagedItem(queryClient, listKey, row);
+    if (isFetching) scheduleRefetch(listKey);
+  }
+  scheduleRefetch(UNREAD_COUNT_QUERY_KEY);
+  scheduleRefetch(SITES_QUERY_KEY);
+}
+
+export function handleUpdatedAlert(alert: AlertPayload, context: LiveEventContext): void {
+  const { queryClient, scheduleRefetch } = context;
+  patchAlert(queryClient, alert.id, alert);
+  for (const { listKey, filters, isFetching } of listCachedLists(queryClient)) {
+    const hasEnteredOrLeft =
+      (filters.state || filters.unresolved) &&
+      matchesFilters(alert, filters) !== hasPagedItem(queryClient, listKey, alert.id);
+    if (hasEnteredOrLeft || isFetching) scheduleRefetch(listKey);
+  }
+  scheduleRefetch([...ALERT_DETAILS_QUERY_KEY, alert.id]);
+  scheduleRefetch(SITES_QUERY_KEY);
+}
+
+/** A list that `isFetching` may be overwritten by a response that predates the event. */
+function listCachedLists(queryClient: QueryClient) {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: ALERT_LISTS_QUERY_KEY });
+  return queries.map(({ queryKey, state }) => ({
+    listKey: queryKey,
+    filters: queryKey.at(-1) as AlertFilters,
+    isFetching: state.fetchStatus === "fetching",
+  }));
+}
+
+export function matchesFilters(alert: AlertPayload, filters: AlertFilters): boolean {
+  return (
+    (!filters.siteId || filters.siteId === alert.siteId) &&
+    (!filters.severity || filters.severity === alert.severity) &&
+    (!filters.state || filters.state === alert.state) &&
+    (!filters.unresolved || alert.state !== "resolved")
+  );
+}

@@ -1,0 +1,123 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  acknowledgeAlert,
+  countUnreadAlerts,
+  getAlert,
+  listAlerts,
+  markAlertRead,
+  markAllAlertsRead,
+  resolveAlert,
+  type AlertResponse,
+  type SiteResponse,
+} from "../api/generated";
+import type { Client } from "../api/generated/client";
+import { useApiClient } from "../api/SessionApiContext";
+import {
+  ALERT_DETAILS_QUERY_KEY,
+  ALERT_LISTS_QUERY_KEY,
+  ALERTS_QUERY_KEY,
+  matchesFilters,
+  patchAlert,
+  UNREAD_COUNT_QUERY_KEY,
+  type AlertFilters,
+} from "./alertCache";
+import { useCurrentUser } from "./CurrentUserProvider";
+import { createPagedQueryOptions, getInitialItemOptions } from "./queryCache/pagedQueries";
+import { SITES_QUERY_KEY } from "./siteService";
+
+export function createAlertsQueryOptions(client: Client, filters: AlertFilters) {
+  return createPagedQueryOptions([...ALERT_LISTS_QUERY_KEY, filters], (cursor) =>
+    listAlerts({ client, query: { ...filters, cursor } }),
+  );
+}
+
+export function useAlertsQuery(filters: AlertFilters) {
+  return useInfiniteQuery(createAlertsQueryOptions(useApiClient(), filters));
+}
+
+/** Starts from the unfiltered list if that holds all of the site's open alerts. */
+export function useOpenAlertsQuery(site: SiteResponse) {
+  const filters = { siteId: site.id, unresolved: true };
+  const items = useAlertsQuery({}).data?.filter((alert) => matchesFilters(alert, filters)) ?? [];
+  return useInfiniteQuery({
+    ...createAlertsQueryOptions(useApiClient(), filters),
+    placeholderData:
+      items.length === site.openAlertCount
+        ? { pages: [{ items, nextCursor: null }], pageParams: [null] }
+        : undefined,
+  });
+}
+
+export function useAlertQuery(alertId: string) {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: [...ALERT_DETAILS_QUERY_KEY, alertId],
+    queryFn: async () => (await getAlert({ client, path: { alert_id: alertId } })).data,
+    ...getInitialItemOptions<AlertResponse>(queryClient, ALERT_LISTS_QUERY_KEY, alertId),
+  });
+}
+
+export function useUnreadAlertCountQuery() {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: UNREAD_COUNT_QUERY_KEY,
+    queryFn: async () => (await countUnreadAlerts({ client })).data.count,
+  });
+}
+
+export function useMarkAlertReadMutation() {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const showAsRead = (alertId: string) =>
+    patchAlert(queryClient, alertId, { readBy: { [user.id]: true } });
+  return useMutation({
+    mutationFn: (alertId: string) => markAlertRead({ client, path: { alert_id: alertId } }),
+    // An alert that is read offline is reported on reconnect.
+    networkMode: "online",
+    onMutate: showAsRead,
+    onSuccess(_, alertId) {
+      showAsRead(alertId);
+      void queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_QUERY_KEY });
+    },
+  });
+}
+
+export function useMarkAllAlertsReadMutation() {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => markAllAlertsRead({ client }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY }),
+  });
+}
+
+export function useAcknowledgeAlertMutation(alertId: string) {
+  const client = useApiClient();
+  return useAlertStateMutation<void>(() =>
+    acknowledgeAlert({ client, path: { alert_id: alertId } }),
+  );
+}
+
+export function useResolveAlertMutation(alertId: string) {
+  const client = useApiClient();
+  return useAlertStateMutation((note: string) =>
+    resolveAlert({ client, path: { alert_id: alertId }, body: { note } }),
+  );
+}
+
+function useAlertStateMutation<Variables>(
+  sendRequest: (variables: Variables) => Promise<{ data: AlertResponse }>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: sendRequest,
+    onSuccess: ({ data: alert }) => patchAlert(queryClient, alert.id, alert),
+    // Also after a failure: a conflict means that someone else changed the alert.
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: SITES_QUERY_KEY });
+    },
+  });
+}

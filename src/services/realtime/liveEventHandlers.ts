@@ -1,0 +1,25 @@
+import type { LiveEvents } from "../../api/generated";
+import { handleNewAlert, handleUpdatedAlert } from "../alertCache";
+import { SITES_QUERY_KEY } from "../siteService";
+import { ALL_QUERIES_KEY, type LiveEventContext } from "./LiveEventContext";
+
+type LiveEventHandlers = {
+  [Name in keyof LiveEvents]?: (payload: LiveEvents[Name], context: LiveEventContext) => void;
+};
+
+const LIVE_EVENT_HANDLERS: LiveEventHandlers = {
+  "alert:new": handleNewAlert,
+  "alert:updated": handleUpdatedAlert,
+  "site:updated": (_, { scheduleRefetch }) => scheduleRefetch(SITES_QUERY_KEY),
+  // A change of role or sites can change every response.
+  "user:updated": (_, { scheduleRefetch }) => scheduleRefetch(ALL_QUERIES_KEY),
+};
+
+/** Updates the query cache. An event that only a newer server knows is ignored. */
+export function handleLiveEvent<Name extends keyof LiveEvents>(
+  name: Name,
+  payload: LiveEvents[Name],
+  context: LiveEventContext,
+): void {
+  LIVE_EVENT_HANDLERS[name]?.(payload, context);
+}
