@@ -44,7 +44,8 @@ def run_dev_server(
         settings = export_settings(database_url, data_directory, mail_sink.port)
         asyncio.run(seed_empty_database(settings))
 
-        inbox = uvicorn.Config(create_inbox_app(mail_sink), port=mail_port, log_level="warning")
+        inbox_app = create_inbox_app(mail_sink, database_url)
+        inbox = uvicorn.Config(inbox_app, port=mail_port, log_level="warning")
         Thread(target=uvicorn.Server(inbox).run, daemon=True).start()
         if not temporary:
             stack.enter_context(run_background_jobs(settings, data_directory))

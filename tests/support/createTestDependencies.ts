@@ -1,3 +1,4 @@
+import { io } from "socket.io-client";
 import { createDeviceFakes } from "../../dev/fakes/createDeviceFakes";
 import type { AppDependencies } from "../../src/domain/dependencies/AppDependencies";
 import { NativeMapView } from "../../src/infrastructure/map/NativeMapView";
@@ -9,7 +10,9 @@ import { createFakePhotoPicker } from "./fakes/fakePhotoPicker";
 import { createFakeSecureStorage } from "./fakes/fakeSecureStorage";
 import { nodeHttpAdapter } from "./nodeHttpAdapter";
 
-type Options = Partial<Pick<AppDependencies, "apiUrl" | "httpAdapter" | "MapView">>;
+type Options = Partial<
+  Pick<AppDependencies, "apiUrl" | "httpAdapter" | "createSocket" | "MapView">
+>;
 
 /**
  * Creates one simulated phone: `AppDependencies` with the controls of its fakes. Rendering twice
@@ -18,6 +21,7 @@ type Options = Partial<Pick<AppDependencies, "apiUrl" | "httpAdapter" | "MapView
 export function createTestDependencies({
   apiUrl = "http://api.invalid",
   httpAdapter = nodeHttpAdapter,
+  createSocket = io,
   MapView = NativeMapView,
 }: Options = {}) {
   const deviceFakes = createDeviceFakes();
@@ -28,6 +32,7 @@ export function createTestDependencies({
     ...deviceFakes,
     apiUrl,
     httpAdapter: deviceFakes.network.wrapAdapter(httpAdapter),
+    createSocket,
     documentPicker: createFakeDocumentPicker(files),
     files,
     photoPicker: createFakePhotoPicker(files, deviceFakes.permissions.camera),

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
+import type { ManagerOptions, Socket, SocketOptions } from "socket.io-client";
 import type { BarcodeScanner } from "./BarcodeScanner";
 import type { DatePickerProps } from "./DatePicker";
 import type { DocumentPicker } from "./DocumentPicker";
@@ -16,6 +17,7 @@ import type { SecureStorage } from "./SecureStorage";
 export type AppDependencies = {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  createSocket: (url: string, options: Partial<ManagerOptions & SocketOptions>) => Socket;
   barcodeScanner: BarcodeScanner;
   documentPicker: DocumentPicker;
   files: FileStorage;

@@ -1,6 +1,7 @@
-import { io, type Socket } from "socket.io-client";
+import type { Socket } from "socket.io-client";
 import type { SessionApi } from "../../api/createSessionApi";
 import type { LiveEvents } from "../../api/generated";
+import type { AppDependencies } from "../../domain/dependencies/AppDependencies";
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const RECONNECT_JITTER_MS = 2000;
@@ -11,11 +12,14 @@ type LiveSocket = Socket<{ [Name in keyof LiveEvents]: (payload: LiveEvents[Name
  * Connects, and keeps reconnecting until `closeSocket` is called. socket.io-client recovers from
  * transport failures by itself, but not from a refusal or disconnection by the server.
  */
-export function openLiveSocket(api: SessionApi): { socket: LiveSocket; closeSocket: () => void } {
+export function openLiveSocket(
+  api: SessionApi,
+  createSocket: AppDependencies["createSocket"],
+): { socket: LiveSocket; closeSocket: () => void } {
   let sentToken: string | undefined;
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  const socket: LiveSocket = io(api.apiUrl, {
+  const socket: LiveSocket = createSocket(api.apiUrl, {
     // The polling handshake fails when its requests reach different workers.
     transports: ["websocket"],
     forceNew: true,

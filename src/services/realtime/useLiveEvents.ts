@@ -2,6 +2,7 @@ import { hashKey, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import type { AlertPayload } from "../../api/generated";
 import { useSessionApi } from "../../api/SessionApiContext";
+import { useDependencies } from "../../hooks/useDependencies";
 import { useIsForeground } from "../../hooks/useIsForeground";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { createThrottledTask } from "../../utils/createThrottledTask";
@@ -16,6 +17,7 @@ const REFETCH_DELAY_MS = 250;
 /** Keeps the query cache current: by live events, and by polling while the socket is down. */
 export function useLiveEvents(onNewAlert: (alert: AlertPayload) => void): void {
   const api = useSessionApi();
+  const { createSocket } = useDependencies();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -34,7 +36,7 @@ export function useLiveEvents(onNewAlert: (alert: AlertPayload) => void): void {
       refetchTask.schedule();
     }
 
-    const { socket, closeSocket } = openLiveSocket(api);
+    const { socket, closeSocket } = openLiveSocket(api, createSocket);
     // The server does not replay the events from before a connection.
     socket.on("connect", () => scheduleRefetch(ALL_QUERIES_KEY));
     socket.onAny((name, payload) =>
@@ -50,5 +52,5 @@ export function useLiveEvents(onNewAlert: (alert: AlertPayload) => void): void {
       closeSocket();
       refetchTask.flush();
     };
-  }, [api, queryClient, isOnline, isForeground]);
+  }, [api, createSocket, queryClient, isOnline, isForeground]);
 }
