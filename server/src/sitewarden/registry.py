@@ -6,11 +6,13 @@ from sitewarden.auth.router import router as auth_router
 from sitewarden.health.router import router as health_router
 from sitewarden.locations.router import router as locations_router
 from sitewarden.media.router import router as media_router
+from sitewarden.presence.router import router as presence_router
 from sitewarden.profile.router import router as profile_router
 from sitewarden.realtime.events import EventName
 from sitewarden.sensors.router import router as sensors_router
 from sitewarden.sites.events import SITE_EVENT_SOURCE
 from sitewarden.sites.router import router as sites_router
+from sitewarden.timesheets.router import router as timesheets_router
 from sitewarden.updates.events import COMMENT_EVENT_SOURCE, UPDATE_EVENT_SOURCE
 from sitewarden.updates.router import router as updates_router
 from sitewarden.users.events import USER_EVENT_SOURCE
@@ -22,9 +24,11 @@ ROUTERS = [
     health_router,
     locations_router,
     media_router,
+    presence_router,
     profile_router,
     sensors_router,
     sites_router,
+    timesheets_router,
     updates_router,
     users_router,
 ]

@@ -1,0 +1,118 @@
+from collections.abc import Sequence
+from functools import cache
+from itertools import groupby
+from operator import itemgetter
+from typing import TypedDict
+
+from sqlalchemy import Executable, RowMapping, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sitewarden.access.service import authorize_site
+from sitewarden.access.table import (
+    ACCESS_TABLE,
+    Caller,
+    Permission,
+    assert_permission,
+    list_role_permissions,
+)
+from sitewarden.sites.models import Feature, Site, SiteAssignment
+from sitewarden.timesheets.hours import HOURS, OVERTIME_HOURS
+from sitewarden.timesheets.models import TimesheetEntry
+from sitewarden.timesheets.schemas import (
+    DateTotals,
+    TimesheetEntryResponse,
+    TimesheetQuery,
+    TimesheetResponse,
+    UserTotals,
+)
+from sitewarden.users.models import User
+from sitewarden.users.queries import build_user_summary, list_summary_columns
+
+SELECT_ENTRIES = (
+    select(
+        TimesheetEntry.id,
+        TimesheetEntry.site_id,
+        TimesheetEntry.date,
+        TimesheetEntry.clock_in,
+        TimesheetEntry.clock_out,
+        TimesheetEntry.break_minutes,
+        HOURS.label("hours"),
+        OVERTIME_HOURS.label("overtime_hours"),
+        Site.name.label("site_name"),
+        Site.timezone.label("site_timezone"),
+        *list_summary_columns(User, "user_"),
+    )
+    .join(TimesheetEntry.site)
+    .join(TimesheetEntry.user)
+    .where(TimesheetEntry.date.between(bindparam("first_date"), bindparam("last_date")))
+    .order_by(TimesheetEntry.date.desc(), TimesheetEntry.clock_in.desc(), TimesheetEntry.id)
+)
+SELECT_ASSIGNED_SITE_IDS = select(SiteAssignment.site_id).where(
+    SiteAssignment.user_id == bindparam("caller_id")
+)
+
+
+class HourSums(TypedDict):
+    total_hours: float
+    overtime_hours: float
+
+
+async def get_timesheet(
+    session: AsyncSession, caller: Caller, query: TimesheetQuery
+) -> TimesheetResponse:
+    may_read_crew = Permission.READ_CREW_TIMESHEETS in list_role_permissions(caller.role)
+    default_user_id = None if query.site_id and may_read_crew else caller.id
+    user_id = query.user_id or default_user_id
+    permission = (
+        Permission.READ_OWN_TIMESHEET if user_id == caller.id else Permission.READ_CREW_TIMESHEETS
+    )
+    if query.site_id:
+        await authorize_site(session, caller, query.site_id, permission)
+    else:
+        # This checks the role; the statement omits the sites that lack the feature.
+        assert_permission(caller.role, permission, list(Feature))
+
+    statement = _build_statement(permission, has_user=bool(user_id), has_site=bool(query.site_id))
+    parameters = query.model_dump() | {"user_id": user_id, "caller_id": caller.id}
+    return _build_timesheet((await session.execute(statement, parameters)).mappings().all())
+
+
+@cache
+def _build_statement(permission: Permission, *, has_user: bool, has_site: bool) -> Executable:
+    statement = SELECT_ENTRIES.where(Site.features.contains([ACCESS_TABLE[permission].feature]))
+    # A user's own hours stay readable after they leave a site; other people's do not.
+    if permission == Permission.READ_CREW_TIMESHEETS:
+        statement = statement.where(TimesheetEntry.site_id.in_(SELECT_ASSIGNED_SITE_IDS))
+    if has_user:
+        statement = statement.where(TimesheetEntry.user_id == bindparam("user_id"))
+    if has_site:
+        statement = statement.where(TimesheetEntry.site_id == bindparam("site_id"))
+    return statement
+
+
+def _build_timesheet(rows: Sequence[RowMapping]) -> TimesheetResponse:
+    return TimesheetResponse(
+        items=[TimesheetEntryResponse(**row) for row in rows],
+        totals_by_user=[
+            UserTotals(user=build_user_summary(user_rows[0], "user_"), **_sum_hours(user_rows))
+            for user_rows in _group_rows(rows, "user_display_name", "user_id")
+        ],
+        totals_by_date=[
+            DateTotals(date=date_rows[0]["date"], **_sum_hours(date_rows))
+            for date_rows in _group_rows(rows, "date")
+        ],
+        **_sum_hours(rows),
+    )
+
+
+def _group_rows(rows: Sequence[RowMapping], *column_names: str) -> list[list[RowMapping]]:
+    """Returns one group per distinct value of `column_names`, in ascending order."""
+    get_key = itemgetter(*column_names)
+    return [list(group) for _, group in groupby(sorted(rows, key=get_key), get_key)]
+
+
+def _sum_hours(rows: Sequence[RowMapping]) -> HourSums:
+    return {
+        "total_hours": sum(row["hours"] or 0 for row in rows),
+        "overtime_hours": sum(row["overtime_hours"] or 0 for row in rows),
+    }
