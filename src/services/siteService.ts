@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
-import { listSites } from "../api/generated";
+import { listSites, type SiteResponse } from "../api/generated";
 import type { Client } from "../api/generated/client";
 import { useApiClient } from "../api/SessionApiContext";
 
@@ -23,4 +23,15 @@ export function useSiteQuery(siteId: string) {
     ...createSitesQueryOptions(useApiClient()),
     select: (sites) => sites.find((site) => site.id === siteId) ?? null,
   });
+}
+
+export type SiteLocation = Pick<SiteResponse, "id" | "name" | "status" | "lat" | "lng">;
+
+function selectSiteLocations(sites: SiteResponse[]): SiteLocation[] {
+  return sites.map(({ id, name, status, lat, lng }) => ({ id, name, status, lat, lng }));
+}
+
+/** `data` keeps its identity when only other fields change, such as the latest readings. */
+export function useSiteLocationsQuery() {
+  return useQuery({ ...createSitesQueryOptions(useApiClient()), select: selectSiteLocations });
 }
