@@ -7,7 +7,10 @@ export const RESTRICTED_MESSAGE = "Not available for your role";
 const MESSAGES_BY_CODE: Record<string, string> = {
   account_inactive: ACCOUNT_INACTIVE_MESSAGE,
   alert_state_conflict: "Someone else has already updated this alert",
+  image_too_large: "This photo is too large. Use one under 100 megapixels.",
+  insufficient_storage: "The server is out of storage. Tell your administrator.",
   invalid_code: "That code is wrong or has expired",
+  unsupported_media_type: "This file can’t be read. Use a photo or a PDF.",
 };
 
 /** Also covers responses without a `code`, such as those of a proxy. */

@@ -1,9 +1,10 @@
 import { combineSlices, configureStore, type Action, type ThunkAction } from "@reduxjs/toolkit";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import type { AppDependencies } from "../domain/dependencies/AppDependencies";
+import { postQueueSlice } from "./postQueueSlice";
 import { sessionSlice } from "./sessionSlice";
 
-const rootReducer = combineSlices(sessionSlice);
+const rootReducer = combineSlices(postQueueSlice, sessionSlice);
 
 export function createAppStore(dependencies: AppDependencies) {
   return configureStore({

@@ -1,6 +1,7 @@
 import type { LiveEvents } from "../../api/generated";
 import { handleNewAlert, handleUpdatedAlert } from "../alertCache";
 import { SITES_QUERY_KEY } from "../siteService";
+import { handleNewComment, handleNewUpdate } from "../updateCache";
 import { ALL_QUERIES_KEY, type LiveEventContext } from "./LiveEventContext";
 
 type LiveEventHandlers = {
@@ -10,7 +11,9 @@ type LiveEventHandlers = {
 const LIVE_EVENT_HANDLERS: LiveEventHandlers = {
   "alert:new": handleNewAlert,
   "alert:updated": handleUpdatedAlert,
+  "comment:new": handleNewComment,
   "site:updated": (_, { scheduleRefetch }) => scheduleRefetch(SITES_QUERY_KEY),
+  "update:new": handleNewUpdate,
   // A change of role or sites can change every response.
   "user:updated": (_, { scheduleRefetch }) => scheduleRefetch(ALL_QUERIES_KEY),
 };

@@ -1,0 +1,5 @@
+import { useUnsentPosts } from "./useUnsentPosts";
+
+export function useUnsentPostCount(): number {
+  return useUnsentPosts().length;
+}
