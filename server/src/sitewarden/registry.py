@@ -3,6 +3,10 @@
 from sitewarden.alerts.events import ALERT_EVENT_SOURCE
 from sitewarden.alerts.router import router as alerts_router
 from sitewarden.auth.router import router as auth_router
+from sitewarden.devices.events import DEVICE_EVENT_SOURCE
+from sitewarden.devices.router import router as devices_router
+from sitewarden.handovers.events import HANDOVER_EVENT_SOURCE
+from sitewarden.handovers.router import router as handovers_router
 from sitewarden.health.router import router as health_router
 from sitewarden.locations.router import router as locations_router
 from sitewarden.media.router import router as media_router
@@ -21,6 +25,8 @@ from sitewarden.users.router import router as users_router
 ROUTERS = [
     alerts_router,
     auth_router,
+    devices_router,
+    handovers_router,
     health_router,
     locations_router,
     media_router,
@@ -37,6 +43,8 @@ EVENT_SOURCES = {
     EventName.ALERT_NEW: ALERT_EVENT_SOURCE,
     EventName.ALERT_UPDATED: ALERT_EVENT_SOURCE,
     EventName.COMMENT_NEW: COMMENT_EVENT_SOURCE,
+    EventName.DEVICE_UPDATED: DEVICE_EVENT_SOURCE,
+    EventName.HANDOVER_UPDATED: HANDOVER_EVENT_SOURCE,
     EventName.SITE_UPDATED: SITE_EVENT_SOURCE,
     EventName.UPDATE_NEW: UPDATE_EVENT_SOURCE,
     EventName.USER_UPDATED: USER_EVENT_SOURCE,
