@@ -1,6 +1,7 @@
 from sqlalchemy import exists, select
 
 from dev.seed.alerts import seed_alerts
+from dev.seed.documents import seed_documents
 from dev.seed.organization import seed_organization
 from sitewarden.config import Settings
 from sitewarden.database import open_database
@@ -8,6 +9,7 @@ from sitewarden.users.models import User
 
 SEEDERS = [
     seed_alerts,
+    seed_documents,
 ]
 
 

@@ -5,6 +5,7 @@ from sitewarden.alerts.router import router as alerts_router
 from sitewarden.auth.router import router as auth_router
 from sitewarden.devices.events import DEVICE_EVENT_SOURCE
 from sitewarden.devices.router import router as devices_router
+from sitewarden.documents.router import router as documents_router
 from sitewarden.handovers.events import HANDOVER_EVENT_SOURCE
 from sitewarden.handovers.router import router as handovers_router
 from sitewarden.health.router import router as health_router
@@ -27,6 +28,7 @@ ROUTERS = [
     auth_router,
     devices_router,
     handovers_router,
+    documents_router,
     health_router,
     locations_router,
     media_router,

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, bindparam, exists, or_, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sitewarden.access.table import ACCESS_TABLE, Permission
+from sitewarden.documents.models import ProfileDocument
 from sitewarden.media.models import MediaFile
 from sitewarden.sites.models import Site, SiteAssignment
 from sitewarden.updates.models import Update, UpdatePhoto
@@ -27,6 +28,8 @@ class MediaReference(NamedTuple):
 MEDIA_REFERENCES = [
     # An avatar: every signed-in user.
     MediaReference(User.photo_path, true()),
+    # A document: its owner alone.
+    MediaReference(ProfileDocument.path, ProfileDocument.user_id == CALLER_ID),
     # A post's photo: the users who may read the updates of its site.
     MediaReference(
         UpdatePhoto.path,

@@ -1,0 +1,26 @@
+from datetime import date
+from uuid import UUID
+
+from sitewarden.documents.models import DocumentType
+from sitewarden.media.schemas import MediaPath
+from sitewarden.schemas import CalendarDate, RequestModel, ResponseModel, ShortText
+
+
+class CreateDocumentRequest(RequestModel):
+    doc_type: DocumentType
+    file_name: ShortText
+    path: MediaPath
+    expires_on: CalendarDate | None = None
+
+
+class DocumentResponse(ResponseModel):
+    """`contentType` and `sizeBytes` describe the file as stored."""
+
+    id: UUID
+    user_id: UUID
+    doc_type: DocumentType
+    file_name: str
+    path: str
+    content_type: str
+    size_bytes: int
+    expires_on: date | None
