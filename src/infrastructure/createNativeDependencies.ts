@@ -1,6 +1,7 @@
 import { getAdapter } from "axios";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+import { io } from "socket.io-client";
 import type { AppDependencies } from "../domain/dependencies/AppDependencies";
 import { AndroidDatePicker } from "./datePicker/AndroidDatePicker";
 import { IosDatePicker } from "./datePicker/IosDatePicker";
@@ -23,6 +24,7 @@ export function createNativeDependencies(apiUrl: string): AppDependencies {
     apiUrl,
     // Only XMLHttpRequest streams a file from disk and reports upload progress.
     httpAdapter: getAdapter("xhr"),
+    createSocket: io,
     barcodeScanner: nativeBarcodeScanner,
     documentPicker: nativeDocumentPicker,
     files: nativeFileStorage,
