@@ -1,0 +1,1 @@
+module.exports = { rootDir: "../..", roots: ["<rootDir>/tests/build"], testTimeout: 600_000 };
