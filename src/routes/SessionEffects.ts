@@ -1,8 +1,12 @@
 import { useAlertToast } from "../pages/alerts/useAlertToast";
+import { useAlertsPrefetch } from "../services/alertService";
+import { useDiaryPrefetch } from "../services/diaryService";
 import { useLiveEvents } from "../services/realtime/useLiveEvents";
 
 /** Runs the work that continues on every screen while a user is signed in. */
 export function SessionEffects(): null {
   useLiveEvents(useAlertToast());
+  useAlertsPrefetch();
+  useDiaryPrefetch();
   return null;
 }

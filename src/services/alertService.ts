@@ -23,9 +23,9 @@ import {
 } from "./alertCache";
 import { useCurrentUser } from "./CurrentUserProvider";
 import { createPagedQueryOptions, getInitialItemOptions } from "./queryCache/pagedQueries";
-import { SITES_QUERY_KEY } from "./siteService";
+import { SITES_QUERY_KEY, useSitesQuery } from "./siteService";
 
-export function createAlertsQueryOptions(client: Client, filters: AlertFilters) {
+function createAlertsQueryOptions(client: Client, filters: AlertFilters) {
   return createPagedQueryOptions([...ALERT_LISTS_QUERY_KEY, filters], (cursor) =>
     listAlerts({ client, query: { ...filters, cursor } }),
   );
@@ -33,6 +33,12 @@ export function createAlertsQueryOptions(client: Client, filters: AlertFilters) 
 
 export function useAlertsQuery(filters: AlertFilters) {
   return useInfiniteQuery(createAlertsQueryOptions(useApiClient(), filters));
+}
+
+/** Keeps the newest alerts cached, starting once the map has its sites. */
+export function useAlertsPrefetch(): void {
+  const hasSites = useSitesQuery().data !== undefined;
+  useInfiniteQuery({ ...createAlertsQueryOptions(useApiClient(), {}), enabled: hasSites });
 }
 
 /** Starts from the unfiltered list if that holds all of the site's open alerts. */

@@ -1,6 +1,7 @@
 from sqlalchemy import exists, select
 
 from dev.seed.alerts import seed_alerts
+from dev.seed.diary import seed_diary
 from dev.seed.documents import seed_documents
 from dev.seed.organization import seed_organization
 from sitewarden.config import Settings
@@ -9,6 +10,7 @@ from sitewarden.users.models import User
 
 SEEDERS = [
     seed_alerts,
+    seed_diary,
     seed_documents,
 ]
 

@@ -5,6 +5,7 @@ from sitewarden.alerts.router import router as alerts_router
 from sitewarden.auth.router import router as auth_router
 from sitewarden.devices.events import DEVICE_EVENT_SOURCE
 from sitewarden.devices.router import router as devices_router
+from sitewarden.diary.router import router as diary_router
 from sitewarden.documents.router import router as documents_router
 from sitewarden.handovers.events import HANDOVER_EVENT_SOURCE
 from sitewarden.handovers.router import router as handovers_router
@@ -29,6 +30,7 @@ ROUTERS = [
     devices_router,
     handovers_router,
     documents_router,
+    diary_router,
     health_router,
     locations_router,
     media_router,

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { SiteResponse } from "../../api/generated";
 import type { IconName } from "../../components/icons";
+import { DiaryTab } from "../diary/DiaryTab";
 import { OverviewTab } from "./OverviewTab";
 import type { SiteTab, SiteTabProps } from "./SiteTabProps";
 
@@ -13,6 +14,7 @@ type SiteTabDefinition = {
 
 const SITE_TABS: SiteTabDefinition[] = [
   { value: "overview", label: "Overview", icon: "Category", Content: OverviewTab },
+  { value: "diary", label: "Diary", icon: "Book1", Content: DiaryTab },
 ];
 
 /** The server has already limited `site.features` to those that the user's role may use. */

@@ -1,0 +1,34 @@
+import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sitewarden.schemas import CalendarDate, ExternalId, RequestModel, ResponseModel, Text
+
+DiaryText = Annotated[Text, Field(max_length=10_000)]
+
+
+class DiaryItem(RequestModel):
+    site_external_id: ExternalId
+    date: CalendarDate
+    weather: Annotated[Text, Field(max_length=200)]
+    headcount: Annotated[int, Field(ge=0, le=100_000)]
+    work_done: DiaryText
+    incidents: DiaryText
+
+
+class DiaryEntryResponse(ResponseModel):
+    id: UUID
+    site_id: UUID
+    date: datetime.date
+    weather: str
+    headcount: int
+    work_done: str
+    incidents: str
+
+
+class DiaryDay(ResponseModel):
+    site_id: UUID
+    date: datetime.date
+    entry: DiaryEntryResponse | None
