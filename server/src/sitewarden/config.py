@@ -35,3 +35,5 @@ class Settings(DatabaseSettings):
     smtp_password: Annotated[str | None, Field(repr=False)] = None
     mail_from: str
     push_gateway_url: HttpUrl | None = None
+    # The bundle identifier of the iOS app.
+    push_ios_topic: str = "com.sitewarden.app"

@@ -7,6 +7,7 @@ from sitewarden.devices.events import DEVICE_EVENT_SOURCE
 from sitewarden.devices.router import router as devices_router
 from sitewarden.diary.router import router as diary_router
 from sitewarden.documents.router import router as documents_router
+from sitewarden.forecast.router import router as forecast_router
 from sitewarden.handovers.events import HANDOVER_EVENT_SOURCE
 from sitewarden.handovers.router import router as handovers_router
 from sitewarden.health.router import router as health_router
@@ -15,6 +16,7 @@ from sitewarden.media.router import router as media_router
 from sitewarden.presence.router import router as presence_router
 from sitewarden.profile.router import router as profile_router
 from sitewarden.realtime.events import EventName
+from sitewarden.sensors.events import READING_EVENT_SOURCE
 from sitewarden.sensors.router import router as sensors_router
 from sitewarden.sites.events import SITE_EVENT_SOURCE
 from sitewarden.sites.router import router as sites_router
@@ -31,6 +33,7 @@ ROUTERS = [
     handovers_router,
     documents_router,
     diary_router,
+    forecast_router,
     health_router,
     locations_router,
     media_router,
@@ -49,6 +52,7 @@ EVENT_SOURCES = {
     EventName.COMMENT_NEW: COMMENT_EVENT_SOURCE,
     EventName.DEVICE_UPDATED: DEVICE_EVENT_SOURCE,
     EventName.HANDOVER_UPDATED: HANDOVER_EVENT_SOURCE,
+    EventName.READING_NEW: READING_EVENT_SOURCE,
     EventName.SITE_UPDATED: SITE_EVENT_SOURCE,
     EventName.UPDATE_NEW: UPDATE_EVENT_SOURCE,
     EventName.USER_UPDATED: USER_EVENT_SOURCE,

@@ -41,6 +41,7 @@ class Alert(Record):
         Index(None, "site_id", "created_at", "id"),
         Index(None, "site_id", "state", "created_at", "id"),
         Index(None, "site_id", "severity", "created_at", "id"),
+        Index(None, "sensor_id", "resolved_at"),
         Index(
             "ix_alerts_unresolved",
             "site_id",

@@ -1,4 +1,5 @@
 from importlib import import_module
+from pathlib import Path
 
 from alembic import context
 from sqlalchemy import NullPool, create_engine
@@ -6,8 +7,9 @@ from sqlalchemy import NullPool, create_engine
 from sitewarden.config import DatabaseSettings
 from sitewarden.database import Base, build_engine_url
 
-# The registry imports every domain, which adds every table to Base.metadata.
-import_module("sitewarden.registry")
+# Importing a domain's models adds its tables to Base.metadata.
+for models_path in Path(__file__).parent.parent.glob("*/models.py"):
+    import_module(f"sitewarden.{models_path.parent.name}.models")
 
 database_url = (
     context.config.attributes.get("database_url")

@@ -1,11 +1,11 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from sitewarden.database import Record
+from sitewarden.database import Base, Record
 from sitewarden.sites.models import Site
 
 
@@ -30,5 +30,29 @@ class Sensor(Record):
     # A copy of the reading with the newest time, so that site lists never scan the history.
     latest_value: Mapped[float | None]
     latest_at: Mapped[datetime | None]
+    # Set with the warning about a silent sensor, and cleared by the next current reading.
+    is_outage_reported: Mapped[bool] = mapped_column(server_default="false")
 
     site: Mapped[Site] = relationship(lazy="raise")
+
+
+class SensorReading(Base):
+    __tablename__ = "sensor_readings"
+
+    sensor_id: Mapped[UUID] = mapped_column(ForeignKey(Sensor.id), primary_key=True)
+    at: Mapped[datetime] = mapped_column(primary_key=True)
+    value: Mapped[float]
+
+
+class ReadingBucket(Base):
+    """Aggregates a sensor's readings from `start_at` for `duration`."""
+
+    __tablename__ = "reading_buckets"
+
+    sensor_id: Mapped[UUID] = mapped_column(ForeignKey(Sensor.id), primary_key=True)
+    duration: Mapped[timedelta] = mapped_column(primary_key=True)
+    start_at: Mapped[datetime] = mapped_column(primary_key=True)
+    reading_count: Mapped[int]
+    value_sum: Mapped[float]
+    peak_value: Mapped[float]
+    peak_at: Mapped[datetime]

@@ -1,12 +1,14 @@
 from collections import defaultdict
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ARRAY, RowMapping, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sitewarden.sensors.history import load_peak_series
 from sitewarden.sensors.metrics import METRICS, get_reading_level
 from sitewarden.sensors.models import Sensor
-from sitewarden.sensors.schemas import LatestReading
+from sitewarden.sensors.schemas import LatestReading, SensorSeries
 
 SELECT_ACTIVE_SENSORS = (
     select(Sensor.__table__)
@@ -24,6 +26,23 @@ async def load_active_sensors(
     for sensor in result.mappings():
         sensors_by_site_id[sensor["site_id"]].append(sensor)
     return sensors_by_site_id
+
+
+async def list_sensor_series(
+    session: AsyncSession, site_id: UUID, period: timedelta
+) -> list[SensorSeries]:
+    sensors = (await load_active_sensors(session, [site_id]))[site_id]
+    series = await load_peak_series(session, [sensor["id"] for sensor in sensors], period)
+    return [
+        SensorSeries(
+            **sensor,
+            sensor_id=sensor["id"],
+            unit=METRICS[sensor["metric"]].unit,
+            latest=build_latest_reading(sensor) if sensor["latest_at"] else None,
+            series=series.get(sensor["id"], []),
+        )
+        for sensor in sensors
+    ]
 
 
 def build_latest_reading(sensor: RowMapping) -> LatestReading:

@@ -1,7 +1,12 @@
 from datetime import datetime
+from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
-from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, ShortText
+from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+
+from sitewarden.batches import MAX_BATCH_SIZE
+from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, ShortText, Timestamp
 from sitewarden.sensors.metrics import ReadingLevel
 from sitewarden.sensors.models import Metric
 
@@ -18,6 +23,46 @@ class SensorItem(RequestModel):
     active: bool = True
 
 
+class ReadingItem(RequestModel):
+    sensor_external_id: ExternalId
+    at: Timestamp
+    # NaN and infinity pass here, and are rejected with the other impossible values.
+    value: Annotated[float, Field(strict=True, allow_inf_nan=True)]
+
+
+def validate_or_discard(item: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(item)
+    except ValidationError:
+        return None
+
+
+class ReadingBatch(RequestModel):
+    # A malformed item becomes None, so that it cannot hide the alarms of the other items.
+    items: Annotated[
+        list[Annotated[ReadingItem | None, WrapValidator(validate_or_discard)]],
+        Field(max_length=MAX_BATCH_SIZE),
+    ]
+
+
+class RejectionCode(StrEnum):
+    INVALID_ITEM = auto()
+    UNKNOWN_SENSOR = auto()
+    INACTIVE_SENSOR = auto()
+    IMPOSSIBLE_VALUE = auto()
+    FUTURE_TIME = auto()
+
+
+class RejectedReading(ResponseModel):
+    index: int
+    code: RejectionCode
+
+
+class IngestionResponse(ResponseModel):
+    accepted_count: int
+    rejected: list[RejectedReading]
+
+
 class LatestReading(ResponseModel):
     sensor_id: UUID
     site_id: UUID
@@ -27,3 +72,19 @@ class LatestReading(ResponseModel):
     value: float
     at: datetime
     level: ReadingLevel
+
+
+class SeriesPoint(ResponseModel):
+    at: datetime
+    value: float
+
+
+class SensorSeries(ResponseModel):
+    sensor_id: UUID
+    name: str
+    metric: Metric
+    unit: str
+    warning_threshold: float | None
+    critical_threshold: float | None
+    latest: LatestReading | None
+    series: list[SeriesPoint]

@@ -1,0 +1,151 @@
+"""Stores readings with their time buckets.
+
+Charts and forecasts read only the buckets, so their cost depends neither on the length of the
+history nor on how often a sensor reports.
+"""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    DateTime,
+    Double,
+    Interval,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    column,
+    delete,
+    func,
+    select,
+    values,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sitewarden.clock import get_current_time
+from sitewarden.sensors.models import ReadingBucket, SensorReading
+from sitewarden.sensors.schemas import SeriesPoint
+
+
+class Reading(NamedTuple):
+    sensor_id: UUID
+    at: datetime
+    value: float
+
+
+MAX_SERIES_LENGTH = 288
+FIVE_MINUTES = timedelta(minutes=5)
+ONE_HOUR = timedelta(hours=1)
+EPOCH = datetime.fromtimestamp(0, UTC)
+
+NOW = bindparam("now", type_=DateTime(timezone=True))
+SENSOR_IDS = bindparam("sensor_ids", type_=ARRAY(Uuid))
+
+RESOLUTIONS = values(
+    column("duration", Interval), column("retention", Interval), name="resolutions"
+).data([(FIVE_MINUTES, timedelta(days=1)), (ONE_HOUR, timedelta(days=15))])
+
+NEW_READINGS = (
+    insert(SensorReading)
+    .from_select(
+        ["sensor_id", "at", "value"],
+        select(
+            func.unnest(SENSOR_IDS),
+            func.unnest(bindparam("times", type_=ARRAY(DateTime(timezone=True)))),
+            func.unnest(bindparam("values", type_=ARRAY(Double))),
+        ),
+    )
+    .on_conflict_do_nothing()
+    .returning(SensorReading.__table__)
+    .cte("new_readings")
+)
+BUCKET_KEY = (
+    NEW_READINGS.c.sensor_id,
+    RESOLUTIONS.c.duration,
+    func.date_bin(RESOLUTIONS.c.duration, NEW_READINGS.c.at, EPOCH).label("start_at"),
+)
+INSERT_BUCKETS = insert(ReadingBucket).from_select(
+    ["sensor_id", "duration", "start_at", "reading_count", "value_sum", "peak_value", "peak_at"],
+    select(
+        *BUCKET_KEY,
+        func.count(),
+        func.sum(NEW_READINGS.c.value),
+        func.max(NEW_READINGS.c.value),
+        func.array_agg(aggregate_order_by(NEW_READINGS.c.at, NEW_READINGS.c.value.desc()))[1],
+    )
+    .join_from(NEW_READINGS, RESOLUTIONS, NEW_READINGS.c.at > NOW - RESOLUTIONS.c.retention)
+    .group_by(*BUCKET_KEY),
+)
+ADDITION = INSERT_BUCKETS.excluded
+UPSERT_BUCKETS = INSERT_BUCKETS.on_conflict_do_update(
+    index_elements=["sensor_id", "duration", "start_at"],
+    set_={
+        "reading_count": ReadingBucket.reading_count + ADDITION.reading_count,
+        "value_sum": ReadingBucket.value_sum + ADDITION.value_sum,
+        "peak_value": func.greatest(ReadingBucket.peak_value, ADDITION.peak_value),
+        "peak_at": case(
+            (ADDITION.peak_value > ReadingBucket.peak_value, ADDITION.peak_at),
+            else_=ReadingBucket.peak_at,
+        ),
+    },
+)
+STORE_READINGS = select(NEW_READINGS).add_cte(UPSERT_BUCKETS.cte()).order_by(NEW_READINGS.c.at)
+
+SELECT_PEAKS = (
+    select(
+        ReadingBucket.sensor_id,
+        func.array_agg(ReadingBucket.peak_at),
+        func.array_agg(ReadingBucket.peak_value),
+    )
+    .where(
+        ReadingBucket.sensor_id == any_(SENSOR_IDS),
+        ReadingBucket.duration == bindparam("duration"),
+        ReadingBucket.start_at > bindparam("start_time"),
+    )
+    .group_by(ReadingBucket.sensor_id)
+)
+
+
+async def store_readings(session: AsyncSession, readings: Sequence[Reading]) -> list[Reading]:
+    """Returns the `readings` whose sensor and time were not stored before, oldest first."""
+    parameters = {
+        "sensor_ids": [reading.sensor_id for reading in readings],
+        "times": [reading.at for reading in readings],
+        "values": [reading.value for reading in readings],
+        "now": get_current_time(),
+    }
+    return [Reading(*row) for row in await session.execute(STORE_READINGS, parameters)]
+
+
+async def load_peak_series(
+    session: AsyncSession, sensor_ids: list[UUID], period: timedelta
+) -> dict[UUID, list[SeriesPoint]]:
+    """Maps each sensor with readings in the last `period` to the highest one of each bucket."""
+    parameters = {
+        "sensor_ids": sensor_ids,
+        "duration": FIVE_MINUTES if period <= FIVE_MINUTES * MAX_SERIES_LENGTH else ONE_HOUR,
+        "start_time": get_current_time() - period,
+    }
+    return {
+        sensor_id: [
+            SeriesPoint(at=at, value=value)
+            # A sensor whose clock runs ahead can fill one bucket more than `period` holds.
+            for at, value in sorted(zip(times, peak_values, strict=True))[-MAX_SERIES_LENGTH:]
+        ]
+        for sensor_id, times, peak_values in await session.execute(SELECT_PEAKS, parameters)
+    }
+
+
+async def delete_expired_buckets(session: AsyncSession) -> None:
+    statement = delete(ReadingBucket).where(
+        ReadingBucket.duration == RESOLUTIONS.c.duration,
+        ReadingBucket.start_at < NOW - RESOLUTIONS.c.retention,
+    )
+    await session.execute(
+        statement, {"now": get_current_time()}, execution_options={"synchronize_session": False}
+    )

@@ -1,0 +1,113 @@
+"""Validates and stores batches of readings, and raises their alerts and live events."""
+
+from collections.abc import Mapping, Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ARRAY, RowMapping, Text, any_, bindparam, select, true, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sitewarden.clock import get_current_time
+from sitewarden.realtime.events import EventName, publish_events
+from sitewarden.sensors.alarms import raise_threshold_alerts
+from sitewarden.sensors.history import SENSOR_IDS, Reading, store_readings
+from sitewarden.sensors.metrics import METRICS, STALE_READING_AGE
+from sitewarden.sensors.models import Sensor, SensorReading
+from sitewarden.sensors.schemas import (
+    IngestionResponse,
+    ReadingItem,
+    RejectedReading,
+    RejectionCode,
+)
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+# Batches that share a sensor run one after the other; the fixed order prevents deadlocks.
+LOCK_SENSORS = (
+    select(Sensor.__table__)
+    .where(Sensor.external_id == any_(bindparam("external_ids", type_=ARRAY(Text))))
+    .order_by(Sensor.id)
+    .with_for_update(key_share=True)
+)
+
+NEWEST_READING = (
+    select(SensorReading.__table__)
+    .where(SensorReading.sensor_id == Sensor.id)
+    .order_by(SensorReading.at.desc())
+    .limit(1)
+    .lateral()
+)
+NEWEST_READINGS = (
+    select(NEWEST_READING)
+    .join_from(Sensor, NEWEST_READING, true())
+    .where(Sensor.id == any_(SENSOR_IDS))
+    .subquery()
+)
+UPDATE_LATEST_READINGS = (
+    update(Sensor)
+    .where(Sensor.id == NEWEST_READINGS.c.sensor_id)
+    .values(
+        latest_at=NEWEST_READINGS.c.at,
+        latest_value=NEWEST_READINGS.c.value,
+        is_outage_reported=Sensor.is_outage_reported
+        & (NEWEST_READINGS.c.at < bindparam("stale_before")),
+    )
+    .execution_options(synchronize_session=False)
+)
+
+
+async def ingest_readings(
+    session: AsyncSession, items: Sequence[ReadingItem | None]
+) -> IngestionResponse:
+    """None stands for a malformed item. A repeated reading is accepted and changes nothing."""
+    now = get_current_time()
+    external_ids = list({item.sensor_external_id for item in items if item})
+    sensors = (await session.execute(LOCK_SENSORS, {"external_ids": external_ids})).mappings().all()
+    sensors_by_external_id = {sensor["external_id"]: sensor for sensor in sensors}
+
+    readings: list[Reading] = []
+    rejected: list[RejectedReading] = []
+    for index, item in enumerate(items):
+        result = _validate_item(item, sensors_by_external_id, now)
+        if isinstance(result, Reading):
+            readings.append(result)
+        else:
+            rejected.append(RejectedReading(index=index, code=result))
+
+    new_readings = await store_readings(session, readings)
+    sensors_by_id = {sensor["id"]: sensor for sensor in sensors}
+    await raise_threshold_alerts(session, sensors_by_id, new_readings)
+    await _update_latest_readings(session, sensors_by_id, new_readings)
+    return IngestionResponse(accepted_count=len(readings), rejected=rejected)
+
+
+def _validate_item(
+    item: ReadingItem | None, sensors: Mapping[str, RowMapping], now: datetime
+) -> Reading | RejectionCode:
+    if item is None:
+        return RejectionCode.INVALID_ITEM
+    sensor = sensors.get(item.sensor_external_id)
+    if sensor is None:
+        return RejectionCode.UNKNOWN_SENSOR
+    if not sensor["active"]:
+        return RejectionCode.INACTIVE_SENSOR
+    if not METRICS[sensor["metric"]].is_possible_value(item.value):
+        return RejectionCode.IMPOSSIBLE_VALUE
+    if item.at > now + MAX_CLOCK_SKEW:
+        return RejectionCode.FUTURE_TIME
+    return Reading(sensor["id"], item.at, item.value)
+
+
+async def _update_latest_readings(
+    session: AsyncSession, sensors: Mapping[UUID, RowMapping], new_readings: Sequence[Reading]
+) -> None:
+    """`new_readings` is sorted oldest first."""
+    newest_times = {reading.sensor_id: reading.at for reading in new_readings}
+    sensor_ids = [
+        sensor_id
+        for sensor_id, at in newest_times.items()
+        if sensors[sensor_id]["latest_at"] is None or at > sensors[sensor_id]["latest_at"]
+    ]
+    parameters = {"sensor_ids": sensor_ids, "stale_before": get_current_time() - STALE_READING_AGE}
+    await session.execute(UPDATE_LATEST_READINGS, parameters)
+    await publish_events(session, EventName.READING_NEW, sensor_ids)
