@@ -24,6 +24,7 @@ from dev.paths import DEV_DATA_DIRECTORY, SERVER_DIRECTORY
 from dev.ports import LOOPBACK_HOST
 from dev.seed.organization import TEST_LOGINS
 from dev.seed.runner import seed_empty_database
+from dev.simulator import start_simulator
 from sitewarden.config import Settings
 
 
@@ -49,6 +50,7 @@ def run_dev_server(
         Thread(target=uvicorn.Server(inbox).run, daemon=True).start()
         if not temporary:
             stack.enter_context(run_background_jobs(settings, data_directory))
+            start_simulator(database_url, f"http://{LOOPBACK_HOST}:{port}")
 
         print(f"API: http://localhost:{port}\nTest logins (each code is printed here):")
         for email, description in TEST_LOGINS.items():

@@ -18,7 +18,7 @@ def run_background_jobs(settings: Settings, data_directory: Path) -> Iterator[No
         return
 
     command = [sys.executable, "-m", "celery", "--quiet", "--app=sitewarden.worker", "worker"]
-    options = ["--beat", f"--schedule={data_directory / 'beat-schedule'}", "--concurrency=2"]
+    options = ["--beat", f"--schedule={data_directory / 'beat-schedule'}"]
     with subprocess.Popen(command + options) as worker:
         try:
             yield
