@@ -2,7 +2,6 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-scre
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -14,7 +13,9 @@ import type { AppDependencies } from "./src/domain/dependencies/AppDependencies"
 import { DependenciesContext, useDependencies } from "./src/hooks/useDependencies";
 import { useDeviceStateSync } from "./src/hooks/useDeviceStateSync";
 import { CrashScreen } from "./src/pages/crash/CrashScreen";
+import { restorePreferences } from "./src/redux/preferencesThunks";
 import { createAppStore, useAppDispatch } from "./src/redux/store";
+import { usePreferredColorScheme } from "./src/redux/usePreferredColorScheme";
 import { RootNavigator } from "./src/routes/RootNavigator";
 import { ThemeProvider } from "./src/theme/ThemeProvider";
 
@@ -41,17 +42,19 @@ export function App({ dependencies }: Props) {
 
 function AppContent() {
   const dispatch = useAppDispatch();
-  const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const colorScheme = usePreferredColorScheme();
   const [isRestored, setIsRestored] = useState(false);
   useDeviceStateSync(useDependencies().network);
   useRevocationSender();
 
   useEffect(() => {
     // If stored state is unreadable, the app starts signed out.
-    void Promise.allSettled([dispatch(restoreSession())]).then(() => {
-      setIsRestored(true);
-      hideSplashScreen();
-    });
+    void Promise.allSettled([dispatch(restorePreferences()), dispatch(restoreSession())]).then(
+      () => {
+        setIsRestored(true);
+        hideSplashScreen();
+      },
+    );
   }, [dispatch]);
 
   return (

@@ -1,6 +1,7 @@
 import { getErrorCode, getErrorStatus, isConnectionError } from "./errors";
 
 export const ACCOUNT_INACTIVE_MESSAGE = "Account not authorized";
+export const FILE_TOO_LARGE_MESSAGE = "File over 10 MB";
 export const NEEDS_CONNECTION_MESSAGE = "Needs a connection";
 export const RESTRICTED_MESSAGE = "Not available for your role";
 
@@ -17,7 +18,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 const MESSAGES_BY_STATUS: Record<number, string> = {
   403: RESTRICTED_MESSAGE,
   404: "This is no longer available",
-  413: "File over 10 MB",
+  413: FILE_TOO_LARGE_MESSAGE,
   422: "Check what you entered and try again",
   429: "Too many attempts. Try again later, or ask your administrator.",
 };

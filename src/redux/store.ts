@@ -1,10 +1,17 @@
 import { combineSlices, configureStore, type Action, type ThunkAction } from "@reduxjs/toolkit";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import type { AppDependencies } from "../domain/dependencies/AppDependencies";
+import { locationPermissionSlice } from "./locationPermissionSlice";
 import { postQueueSlice } from "./postQueueSlice";
+import { preferencesSlice } from "./preferencesSlice";
 import { sessionSlice } from "./sessionSlice";
 
-const rootReducer = combineSlices(postQueueSlice, sessionSlice);
+const rootReducer = combineSlices(
+  locationPermissionSlice,
+  postQueueSlice,
+  preferencesSlice,
+  sessionSlice,
+);
 
 export function createAppStore(dependencies: AppDependencies) {
   return configureStore({
