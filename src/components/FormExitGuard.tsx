@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useFormExit } from "../hooks/useFormExit";
 import { ConfirmationSheet } from "./ConfirmationSheet";
 
 type Props = { hasChanges: boolean; isSaved: boolean; title?: string; message?: string };
@@ -11,24 +10,18 @@ export function FormExitGuard({
   title = "Discard changes?",
   message = "What you entered hasn’t been saved.",
 }: Props) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
-
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const { isConfirming, cancelExit, confirmExit } = useFormExit({ hasChanges, isSaved });
 
   return (
     <ConfirmationSheet
-      isOpen={blockedAction !== undefined}
-      onClose={() => setBlockedAction(undefined)}
+      isOpen={isConfirming}
+      onClose={cancelExit}
       title={title}
       message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={confirmExit}
     />
   );
 }

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../theme/layout";
-import { countCharacters } from "../utils/text";
+import { formatCharacterCount } from "../utils/text";
 import { FormField } from "./FormField";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { TextInput, type TextInputProps } from "./TextInput";
 import { useInputSurfaceStyle } from "./useInputSurfaceStyle";
-
-const COUNT_FORMAT = new Intl.NumberFormat("en");
 
 type Props = TextInputProps & {
   label: string;
@@ -43,9 +41,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const surfaceStyle = useInputSurfaceStyle({ isFocused, isInvalid: isInvalid || Boolean(error) });
   const { value, multiline } = inputProps;
-  const counter = characterLimit
-    ? `${COUNT_FORMAT.format(countCharacters(value))} / ${COUNT_FORMAT.format(characterLimit)}`
-    : undefined;
+  const counter = characterLimit ? formatCharacterCount(value, characterLimit) : undefined;
 
   return (
     <FormField

@@ -2,6 +2,10 @@ import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AlertDetailScreen } from "../pages/alerts/AlertDetailScreen";
 import { SiteDetailScreen } from "../pages/site/SiteDetailScreen";
+import { NewUpdateScreen } from "../pages/updates/NewUpdateScreen";
+import { PhotoViewerScreen } from "../pages/updates/PhotoViewerScreen";
+import { UnsentUpdatesScreen } from "../pages/updates/UnsentUpdatesScreen";
+import { UpdateDetailScreen } from "../pages/updates/UpdateDetailScreen";
 import { MainTabs } from "./MainTabs";
 
 // On iOS, `presentation: "modal"` would cover the app's sheets and toasts.
@@ -14,6 +18,10 @@ export const MainStack = createNativeStackNavigator({
     Tabs: MainTabs,
     AlertDetail: { screen: AlertDetailScreen, linking: "alerts/:alertId" },
     SiteDetail: { screen: SiteDetailScreen, linking: "sites/:siteId/:tab?" },
+    UpdateDetail: { screen: UpdateDetailScreen, linking: "updates/:updateId" },
+    UnsentUpdates: { screen: UnsentUpdatesScreen, linking: "unsent-updates" },
+    NewUpdate: { screen: NewUpdateScreen, options: MODAL_OPTIONS },
+    PhotoViewer: { screen: PhotoViewerScreen, options: MODAL_OPTIONS },
   },
 });
 

@@ -1,6 +1,8 @@
 import { useAlertToast } from "../pages/alerts/useAlertToast";
+import { usePostFailureToast } from "../pages/updates/usePostFailureToast";
 import { useAlertsPrefetch } from "../services/alertService";
 import { useDiaryPrefetch } from "../services/diaryService";
+import { usePostSender } from "../services/postQueue/usePostSender";
 import { useLiveEvents } from "../services/realtime/useLiveEvents";
 
 /** Runs the work that continues on every screen while a user is signed in. */
@@ -8,5 +10,6 @@ export function SessionEffects(): null {
   useLiveEvents(useAlertToast());
   useAlertsPrefetch();
   useDiaryPrefetch();
+  usePostSender(usePostFailureToast());
   return null;
 }

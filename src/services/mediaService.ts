@@ -13,11 +13,13 @@ type UploadOptions = {
   signal?: AbortSignal;
 };
 
+type DownloadOptions = { client: Client; path: string; signal?: AbortSignal };
+
 export function getMediaUrl(path: string): string {
   return `/media/${path}`;
 }
 
-/** Resolves to the stored file's path. `REQUEST_TIMEOUT_MS` limits the time without progress. */
+/** Resolves to the stored file's path. */
 export async function uploadMedia(options: UploadOptions): Promise<string> {
   const { client, files, file, onProgress, signal } = options;
   const part = await files.createUploadPart(file);
@@ -25,36 +27,65 @@ export async function uploadMedia(options: UploadOptions): Promise<string> {
   const formData = new FormData();
   formData.append("file", part);
 
-  const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  let inactivityTimeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  signal?.addEventListener("abort", abortRequest);
-  if (signal?.aborted) abortRequest();
-
-  try {
-    const response = await createMedia({
+  const response = await runWithInactivityTimeout(signal, (requestOptions, restartTimeout) =>
+    createMedia({
+      ...requestOptions,
       client,
       body: { file: part },
       bodySerializer: () => formData,
       headers: { "Content-Type": "multipart/form-data" },
-      signal: controller.signal,
-      timeout: 0,
       onUploadProgress({ progress = 0 }) {
-        clearTimeout(inactivityTimeout);
-        inactivityTimeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+        restartTimeout();
         onProgress?.(progress);
       },
+    }),
+  );
+  // A captive portal can answer with status 200.
+  if (!response.data.path) throw new Error("The response to the upload has no path.");
+  return response.data.path;
+}
+
+export async function downloadMedia({
+  client,
+  path,
+  signal,
+}: DownloadOptions): Promise<Uint8Array> {
+  const response = await runWithInactivityTimeout(signal, (requestOptions, restartTimeout) =>
+    client.instance.get<ArrayBuffer>(getMediaUrl(path), {
+      ...requestOptions,
+      responseType: "arraybuffer",
+      onDownloadProgress: restartTimeout,
+    }),
+  );
+  return new Uint8Array(response.data);
+}
+
+/** Aborts the request once `REQUEST_TIMEOUT_MS` pass without a call of `restartTimeout`. */
+async function runWithInactivityTimeout<Response>(
+  signal: AbortSignal | undefined,
+  sendRequest: (
+    options: { signal: AbortSignal; timeout: 0 },
+    restartTimeout: () => void,
+  ) => Promise<Response>,
+): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  let timeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  signal?.addEventListener("abort", abortRequest);
+  if (signal?.aborted) abortRequest();
+
+  try {
+    return await sendRequest({ signal: controller.signal, timeout: 0 }, () => {
+      clearTimeout(timeout);
+      timeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
     });
-    // A captive portal can answer with status 200.
-    if (!response.data.path) throw new Error("The response to the upload has no path.");
-    return response.data.path;
   } catch (error) {
     const hasTimedOut = controller.signal.aborted && !signal?.aborted;
     if (!hasTimedOut) throw error;
-    const message = `The upload made no progress for ${REQUEST_TIMEOUT_MS} ms.`;
+    const message = `The request made no progress for ${REQUEST_TIMEOUT_MS} ms.`;
     throw new AxiosError(message, AxiosError.ETIMEDOUT);
   } finally {
-    clearTimeout(inactivityTimeout);
+    clearTimeout(timeout);
     signal?.removeEventListener("abort", abortRequest);
   }
 }

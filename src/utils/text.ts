@@ -7,3 +7,8 @@ export function countCharacters(text: string): number {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns "93 / 2,000". */
+export function formatCharacterCount(text: string, limit: number): string {
+  return `${countCharacters(text).toLocaleString("en")} / ${limit.toLocaleString("en")}`;
+}

@@ -3,6 +3,7 @@ import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { ScreenScrollView } from "../../components/ScreenScrollView";
 import { useSitesQuery } from "../../services/siteService";
 import { OpenAlertsSection } from "../alerts/OpenAlertsSection";
+import { LatestUpdateSection } from "../updates/LatestUpdateSection";
 import type { SiteTabProps } from "./SiteTabProps";
 
 export function OverviewTab({ site }: SiteTabProps) {
@@ -13,6 +14,7 @@ export function OverviewTab({ site }: SiteTabProps) {
       <CachedDataBanner query={sitesQuery} />
       <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
         <OpenAlertsSection site={site} />
+        {site.features.includes("updates") && <LatestUpdateSection site={site} />}
       </ScreenScrollView>
     </>
   );

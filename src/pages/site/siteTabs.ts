@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import type { SiteResponse } from "../../api/generated";
 import type { IconName } from "../../components/icons";
 import { DiaryTab } from "../diary/DiaryTab";
+import { UpdatesTab } from "../updates/UpdatesTab";
 import { OverviewTab } from "./OverviewTab";
 import type { SiteTab, SiteTabProps } from "./SiteTabProps";
 
@@ -14,6 +15,7 @@ type SiteTabDefinition = {
 
 const SITE_TABS: SiteTabDefinition[] = [
   { value: "overview", label: "Overview", icon: "Category", Content: OverviewTab },
+  { value: "updates", label: "Updates", icon: "Gallery", Content: UpdatesTab },
   { value: "diary", label: "Diary", icon: "Book1", Content: DiaryTab },
 ];
 
