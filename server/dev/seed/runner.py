@@ -4,6 +4,7 @@ from dev.seed.alerts import seed_alerts
 from dev.seed.diary import seed_diary
 from dev.seed.documents import seed_documents
 from dev.seed.organization import seed_organization
+from dev.seed.timesheets import seed_timesheets
 from sitewarden.config import Settings
 from sitewarden.database import open_database
 from sitewarden.users.models import User
@@ -12,6 +13,7 @@ SEEDERS = [
     seed_alerts,
     seed_diary,
     seed_documents,
+    seed_timesheets,
 ]
 
 

@@ -20,6 +20,7 @@ from sitewarden.sensors.events import READING_EVENT_SOURCE
 from sitewarden.sensors.router import router as sensors_router
 from sitewarden.sites.events import SITE_EVENT_SOURCE
 from sitewarden.sites.router import router as sites_router
+from sitewarden.statistics.router import router as statistics_router
 from sitewarden.timesheets.router import router as timesheets_router
 from sitewarden.updates.events import COMMENT_EVENT_SOURCE, UPDATE_EVENT_SOURCE
 from sitewarden.updates.router import router as updates_router
@@ -41,6 +42,7 @@ ROUTERS = [
     profile_router,
     sensors_router,
     sites_router,
+    statistics_router,
     timesheets_router,
     updates_router,
     users_router,

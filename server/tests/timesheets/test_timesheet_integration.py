@@ -178,3 +178,16 @@ async def test_concurrent_overlapping_entries_store_one(put_entries, build_shift
     responses = await asyncio.gather(*requests)
 
     assert sorted(response.status_code for response in responses) == [200, 422, 422]
+
+
+async def test_corrected_site_timezone_moves_entry_dates(
+    client, site, worker_headers, back_office_headers, put_entries, build_shift
+):
+    await put_entries(build_shift("20:00", "23:00"))
+    site_item = {"externalId": site.external_id, "name": site.name, "lat": 35, "lng": 139}
+
+    body = {"items": [site_item | {"timezone": "Asia/Tokyo"}]}
+    await client.put("/integration/sites", json=body, headers=back_office_headers)
+
+    response = await request_timesheet(client, worker_headers)
+    assert response.json()["items"][0]["date"] == "2026-05-12"

@@ -28,6 +28,8 @@ from sitewarden.timesheets.schemas import (
 from sitewarden.users.models import User
 from sitewarden.users.queries import build_user_summary, list_summary_columns
 
+IS_IN_DATE_RANGE = TimesheetEntry.date.between(bindparam("first_date"), bindparam("last_date"))
+
 SELECT_ENTRIES = (
     select(
         TimesheetEntry.id,
@@ -44,7 +46,7 @@ SELECT_ENTRIES = (
     )
     .join(TimesheetEntry.site)
     .join(TimesheetEntry.user)
-    .where(TimesheetEntry.date.between(bindparam("first_date"), bindparam("last_date")))
+    .where(IS_IN_DATE_RANGE)
     .order_by(TimesheetEntry.date.desc(), TimesheetEntry.clock_in.desc(), TimesheetEntry.id)
 )
 SELECT_ASSIGNED_SITE_IDS = select(SiteAssignment.site_id).where(
@@ -94,14 +96,14 @@ def _build_timesheet(rows: Sequence[RowMapping]) -> TimesheetResponse:
     return TimesheetResponse(
         items=[TimesheetEntryResponse(**row) for row in rows],
         totals_by_user=[
-            UserTotals(user=build_user_summary(user_rows[0], "user_"), **_sum_hours(user_rows))
+            UserTotals(user=build_user_summary(user_rows[0], "user_"), **sum_hours(user_rows))
             for user_rows in _group_rows(rows, "user_display_name", "user_id")
         ],
         totals_by_date=[
-            DateTotals(date=date_rows[0]["date"], **_sum_hours(date_rows))
+            DateTotals(date=date_rows[0]["date"], **sum_hours(date_rows))
             for date_rows in _group_rows(rows, "date")
         ],
-        **_sum_hours(rows),
+        **sum_hours(rows),
     )
 
 
@@ -111,7 +113,7 @@ def _group_rows(rows: Sequence[RowMapping], *column_names: str) -> list[list[Row
     return [list(group) for _, group in groupby(sorted(rows, key=get_key), get_key)]
 
 
-def _sum_hours(rows: Sequence[RowMapping]) -> HourSums:
+def sum_hours(rows: Sequence[RowMapping]) -> HourSums:
     return {
         "total_hours": sum(row["hours"] or 0 for row in rows),
         "overtime_hours": sum(row["overtime_hours"] or 0 for row in rows),
