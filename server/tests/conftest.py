@@ -19,7 +19,7 @@ from tests.support.factories import (
     create_user,
 )
 
-pytest_plugins = ["tests.support.sockets"]
+pytest_plugins = ["tests.support.device_fixtures", "tests.support.sockets"]
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,7 @@
 from sqlalchemy import exists, select
 
 from dev.seed.alerts import seed_alerts
+from dev.seed.devices import seed_devices
 from dev.seed.diary import seed_diary
 from dev.seed.documents import seed_documents
 from dev.seed.organization import seed_organization
@@ -11,6 +12,7 @@ from sitewarden.users.models import User
 
 SEEDERS = [
     seed_alerts,
+    seed_devices,
     seed_diary,
     seed_documents,
     seed_timesheets,

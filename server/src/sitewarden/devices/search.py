@@ -7,11 +7,9 @@ a bounded number of devices first and reads the index only if they do not fill t
 
 from sqlalchemy import (
     CompoundSelect,
-    Integer,
     Text,
     bindparam,
     func,
-    literal_column,
     select,
     union_all,
 )
@@ -19,7 +17,7 @@ from sqlalchemy import (
 from sitewarden.devices.models import SEARCH_NGRAMS, Device
 from sitewarden.pagination import ROW_LIMIT, AnySelect
 
-SCAN_LIMIT = literal_column("2000", Integer)
+SCAN_LIMIT = 2000
 
 SEARCH_TERM = func.lower(bindparam("search", type_=Text))
 # list_ngrams(text, min_length) returns the substrings of min_length to 3 characters.

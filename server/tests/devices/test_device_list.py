@@ -1,0 +1,102 @@
+import pytest
+
+from sitewarden.devices.models import DeviceStatus
+from sitewarden.devices.search import SCAN_LIMIT
+from tests.support.devices import build_device, collect_pages, create_device, list_field
+
+
+@pytest.fixture
+def list_asset_tags(client, storekeeper_headers):
+    return lambda **params: collect_pages(
+        client, "/devices", storekeeper_headers, "assetTag", **params
+    )
+
+
+async def test_devices_are_paged_in_tag_order(session, list_asset_tags):
+    for asset_tag in ["C1", "A1", "b1"]:
+        await create_device(session, asset_tag=asset_tag)
+
+    assert await list_asset_tags(limit=2) == ["A1", "b1", "C1"]
+
+
+@pytest.mark.parametrize("search", ["LASER", "ry las", "sw-01", "142", "7741", "ev", "y"])
+async def test_search_matches_any_part_of_name_tag_or_serial(session, list_asset_tags, search):
+    await create_device(session, name="Rotary laser level", asset_tag="SW-0142", serial="RL-77410")
+    await create_device(session, asset_tag="X")
+
+    assert await list_asset_tags(search=search) == ["SW-0142"]
+
+
+@pytest.mark.parametrize("search", ["%", "_", "\\", "dr_ll", "'", "abcabc"])
+async def test_search_is_literal(session, list_asset_tags, search):
+    await create_device(session, name="Drill abcab")
+
+    assert await list_asset_tags(search=search) == []
+
+
+async def test_search_pages_through_matches_beyond_the_scan_limit(session, list_asset_tags):
+    asset_tags = [f"T{index:05}" for index in range(SCAN_LIMIT + 20)]
+    expected_tags = asset_tags[:4] + asset_tags[-5:]
+    session.add_all(
+        build_device(asset_tag=tag, name="Laser" if tag in expected_tags else "Drill")
+        for tag in asset_tags
+    )
+    await session.commit()
+
+    assert await list_asset_tags(search="laser", limit=3) == expected_tags
+
+
+async def test_search_combines_with_status(session, list_asset_tags):
+    await create_device(session, asset_tag="A1")
+    await create_device(session, asset_tag="A2", status=DeviceStatus.REPAIR)
+
+    assert await list_asset_tags(search="drill", status="repair") == ["A2"]
+
+
+async def test_asset_tag_filter_matches_the_whole_tag_in_any_case(session, list_asset_tags):
+    await create_device(session, asset_tag="DR-1")
+    await create_device(session, asset_tag="DR-10")
+
+    assert await list_asset_tags(assetTag=" dr-1") == ["DR-1"]
+
+
+async def test_worker_lists_only_own_devices(
+    client, session, issued_device, recipient, worker_headers
+):
+    await create_device(session, holder=recipient)
+
+    response = await client.get("/devices", headers=worker_headers)
+
+    assert list_field(response, "id") == [str(issued_device.id)]
+
+
+async def test_worker_cannot_list_another_holders_devices(
+    client, session, recipient, worker_headers
+):
+    await create_device(session, holder=recipient)
+
+    response = await client.get(f"/devices?holderId={recipient.id}", headers=worker_headers)
+
+    assert response.json()["items"] == []
+
+
+async def test_counts_include_changes_made_beside_an_open_transaction(
+    client, session, issued_device, storekeeper_headers, post_device_action
+):
+    session.add(build_device())
+    await session.flush()
+    await post_device_action(issued_device, "return", condition="good")
+    await session.commit()
+
+    response = await client.get("/devices/counts", headers=storekeeper_headers)
+
+    assert response.json() == {"available": 2, "issued": 0, "repair": 0, "retired": 0}
+
+
+async def test_counts_omit_a_deleted_device(client, session, storekeeper_headers):
+    device = await create_device(session)
+    await client.delete(f"/devices/{device.id}", headers=storekeeper_headers)
+
+    response = await client.get("/devices/counts", headers=storekeeper_headers)
+
+    assert response.json()["available"] == 0
