@@ -1,10 +1,10 @@
-import { StyleSheet, type ScrollViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACING } from "../theme/layout";
-import { KeyboardScrollView } from "./KeyboardScrollView";
+import { KeyboardScrollView, type KeyboardScrollViewProps } from "./KeyboardScrollView";
 import { useRefreshControl, type RefreshHandler } from "./useRefreshControl";
 import { useScreenContentInsets } from "./useScreenContentInsets";
 
-type Props = ScrollViewProps & { onRefresh?: RefreshHandler };
+type Props = KeyboardScrollViewProps & { onRefresh?: RefreshHandler };
 
 /** The scrolling content of a `Screen`, with the gutters and the gap between cards. */
 export function ScreenScrollView({ onRefresh, contentContainerStyle, ...scrollViewProps }: Props) {

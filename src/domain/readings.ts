@@ -1,7 +1,7 @@
 import type { LatestReading, Metric, ReadingLevel } from "../api/generated";
 import { MINUTE_MS } from "../utils/instants";
 
-const STALE_AGE_MS = 30 * MINUTE_MS;
+export const STALE_AGE_MS = 30 * MINUTE_MS;
 const LEVEL_RANKS: Record<ReadingLevel, number> = { critical: 0, warning: 1, normal: 2 };
 
 export const METRICS = {
@@ -12,7 +12,8 @@ export const METRICS = {
   wind: { label: "Wind", icon: "Wind", decimalCount: 1 },
 } as const satisfies Record<Metric, unknown>;
 
-export function formatMetricValue(metric: Metric, value: number): string {
+export function formatMetricValue(metric: Metric, value: number | undefined): string {
+  if (value === undefined) return "–";
   const { decimalCount } = METRICS[metric];
   // The second conversion turns "-0" into "0".
   return Number(value.toFixed(decimalCount)).toFixed(decimalCount);

@@ -3,6 +3,7 @@ import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { ScreenScrollView } from "../../components/ScreenScrollView";
 import { useSitesQuery } from "../../services/siteService";
 import { OpenAlertsSection } from "../alerts/OpenAlertsSection";
+import { LatestReadingsSection } from "../environment/LatestReadingsSection";
 import { LatestUpdateSection } from "../updates/LatestUpdateSection";
 import type { SiteTabProps } from "./SiteTabProps";
 
@@ -14,6 +15,7 @@ export function OverviewTab({ site }: SiteTabProps) {
       <CachedDataBanner query={sitesQuery} />
       <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
         <OpenAlertsSection site={site} />
+        <LatestReadingsSection site={site} />
         {site.features.includes("updates") && <LatestUpdateSection site={site} />}
       </ScreenScrollView>
     </>

@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import type { SiteResponse } from "../../api/generated";
 import type { IconName } from "../../components/icons";
 import { DiaryTab } from "../diary/DiaryTab";
+import { EnvironmentTab } from "../environment/EnvironmentTab";
 import { UpdatesTab } from "../updates/UpdatesTab";
 import { OverviewTab } from "./OverviewTab";
 import type { SiteTab, SiteTabProps } from "./SiteTabProps";
@@ -17,6 +18,7 @@ const SITE_TABS: SiteTabDefinition[] = [
   { value: "overview", label: "Overview", icon: "Category", Content: OverviewTab },
   { value: "updates", label: "Updates", icon: "Gallery", Content: UpdatesTab },
   { value: "diary", label: "Diary", icon: "Book1", Content: DiaryTab },
+  { value: "environment", label: "Environment", icon: "Wind", Content: EnvironmentTab },
 ];
 
 /** The server has already limited `site.features` to those that the user's role may use. */

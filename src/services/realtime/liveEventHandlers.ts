@@ -1,5 +1,6 @@
 import type { LiveEvents } from "../../api/generated";
 import { handleNewAlert, handleUpdatedAlert } from "../alertCache";
+import { getReadingsQueryKey, handleNewReading } from "../environmentService";
 import { SITES_QUERY_KEY } from "../siteService";
 import { handleNewComment, handleNewUpdate } from "../updateCache";
 import { ALL_QUERIES_KEY, type LiveEventContext } from "./LiveEventContext";
@@ -12,7 +13,11 @@ const LIVE_EVENT_HANDLERS: LiveEventHandlers = {
   "alert:new": handleNewAlert,
   "alert:updated": handleUpdatedAlert,
   "comment:new": handleNewComment,
-  "site:updated": (_, { scheduleRefetch }) => scheduleRefetch(SITES_QUERY_KEY),
+  "reading:new": handleNewReading,
+  "site:updated": ({ id }, { scheduleRefetch }) => {
+    scheduleRefetch(SITES_QUERY_KEY);
+    scheduleRefetch(getReadingsQueryKey(id));
+  },
   "update:new": handleNewUpdate,
   // A change of role or sites can change every response.
   "user:updated": (_, { scheduleRefetch }) => scheduleRefetch(ALL_QUERIES_KEY),
