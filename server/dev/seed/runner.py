@@ -5,6 +5,7 @@ from dev.seed.devices import seed_devices
 from dev.seed.diary import seed_diary
 from dev.seed.documents import seed_documents
 from dev.seed.organization import seed_organization
+from dev.seed.sensors import seed_sensors
 from dev.seed.timesheets import seed_timesheets
 from sitewarden.config import Settings
 from sitewarden.database import open_database
@@ -12,6 +13,7 @@ from sitewarden.users.models import User
 
 SEEDERS = [
     seed_alerts,
+    seed_sensors,
     seed_devices,
     seed_diary,
     seed_documents,
