@@ -7,6 +7,7 @@ from dev.seed.documents import seed_documents
 from dev.seed.organization import seed_organization
 from dev.seed.sensors import seed_sensors
 from dev.seed.timesheets import seed_timesheets
+from dev.seed.updates import seed_updates
 from sitewarden.config import Settings
 from sitewarden.database import open_database
 from sitewarden.users.models import User
@@ -18,6 +19,7 @@ SEEDERS = [
     seed_diary,
     seed_documents,
     seed_timesheets,
+    seed_updates,
 ]
 
 
