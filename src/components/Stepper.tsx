@@ -48,7 +48,7 @@ export function Stepper({
       />
       {onTitlePress ? (
         <SpringPressable
-          accessibilityHint="Opens the date picker"
+          aria-label={`${title}, choose a date`}
           onPress={onTitlePress}
           style={styles.title}
         >

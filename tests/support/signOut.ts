@@ -1,0 +1,8 @@
+import { screen } from "@testing-library/react-native";
+import { pressControl } from "./renderApp";
+
+export async function signOut(): Promise<void> {
+  await pressControl("Profile", "tab");
+  await pressControl("Sign out");
+  await screen.findByLabelText("Work email");
+}
