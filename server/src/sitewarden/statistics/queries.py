@@ -1,3 +1,4 @@
+from collections import Counter
 from datetime import timedelta
 
 from sqlalchemy import bindparam, func, select
@@ -24,19 +25,19 @@ PERIOD_DAY_COUNTS = {
     StatisticsPeriod.THIRTY_DAYS: 30,
 }
 
-HEADCOUNT = func.count(TimesheetEntry.user_id.distinct()).label("headcount")
-SELECT_TRADE_TOTALS = (
+USER_TOTALS = (
     select(
-        User.trade,
-        HEADCOUNT,
+        TimesheetEntry.user_id,
         func.sum(HOURS).label("hours"),
         func.sum(OVERTIME_HOURS).label("overtime_hours"),
     )
-    .join_from(TimesheetEntry, User)
     .where(TimesheetEntry.site_id == bindparam("site_id"), IS_IN_DATE_RANGE)
-    .group_by(User.trade)
-    .order_by(HEADCOUNT.desc(), User.trade)
+    .group_by(TimesheetEntry.user_id)
+    .subquery()
 )
+# A lookup per user, because PostgreSQL would scan every user for a join.
+TRADE = select(User.trade).where(User.id == USER_TOTALS.c.user_id).label("trade")
+SELECT_USER_TOTALS = select(USER_TOTALS, TRADE).order_by(TRADE)
 
 
 async def get_statistics(
@@ -46,12 +47,13 @@ async def get_statistics(
     last_date = get_local_date(get_current_time(), site.timezone)
     first_date = last_date - timedelta(days=PERIOD_DAY_COUNTS[query.period] - 1)
     parameters = {"site_id": site.id, "first_date": first_date, "last_date": last_date}
-    rows = (await session.execute(SELECT_TRADE_TOTALS, parameters)).mappings().all()
+    rows = (await session.execute(SELECT_USER_TOTALS, parameters)).mappings().all()
     return StatisticsResponse(
         first_date=first_date,
         last_date=last_date,
         headcount_by_trade=[
-            TradeHeadcount(trade=row["trade"], count=row["headcount"]) for row in rows
+            TradeHeadcount(trade=trade, count=count)
+            for trade, count in Counter(row["trade"] for row in rows).most_common()
         ],
         equipment_by_status=await count_site_equipment(session, site.id),
         **sum_hours(rows),

@@ -1,10 +1,10 @@
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
 from functools import cache
-from itertools import groupby
-from operator import itemgetter
 from typing import TypedDict
+from uuid import UUID
 
-from sqlalchemy import Executable, RowMapping, bindparam, select
+from sqlalchemy import ARRAY, Executable, RowMapping, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import authorize_site
@@ -27,12 +27,14 @@ from sitewarden.timesheets.schemas import (
 )
 from sitewarden.users.models import User
 from sitewarden.users.queries import build_user_summary, list_summary_columns
+from sitewarden.users.schemas import UserSummary
 
 IS_IN_DATE_RANGE = TimesheetEntry.date.between(bindparam("first_date"), bindparam("last_date"))
 
 SELECT_ENTRIES = (
     select(
         TimesheetEntry.id,
+        TimesheetEntry.user_id,
         TimesheetEntry.site_id,
         TimesheetEntry.date,
         TimesheetEntry.clock_in,
@@ -42,15 +44,19 @@ SELECT_ENTRIES = (
         OVERTIME_HOURS.label("overtime_hours"),
         Site.name.label("site_name"),
         Site.timezone.label("site_timezone"),
-        *list_summary_columns(User, "user_"),
     )
     .join(TimesheetEntry.site)
-    .join(TimesheetEntry.user)
     .where(IS_IN_DATE_RANGE)
     .order_by(TimesheetEntry.date.desc(), TimesheetEntry.clock_in.desc(), TimesheetEntry.id)
 )
 SELECT_ASSIGNED_SITE_IDS = select(SiteAssignment.site_id).where(
     SiteAssignment.user_id == bindparam("caller_id")
+)
+# Not joined to SELECT_ENTRIES, where PostgreSQL would scan every user for a crew's week.
+SELECT_USERS = (
+    select(*list_summary_columns(User))
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+    .order_by(User.display_name, User.id)
 )
 
 
@@ -76,7 +82,18 @@ async def get_timesheet(
 
     statement = _build_statement(permission, has_user=bool(user_id), has_site=bool(query.site_id))
     parameters = query.model_dump() | {"user_id": user_id, "caller_id": caller.id}
-    return _build_timesheet((await session.execute(statement, parameters)).mappings().all())
+    rows = (await session.execute(statement, parameters)).mappings().all()
+    user_ids = list({row["user_id"] for row in rows})
+    user_rows = (await session.execute(SELECT_USERS, {"user_ids": user_ids})).mappings()
+    return _build_timesheet(rows, {row["id"]: build_user_summary(row) for row in user_rows})
+
+
+def sum_hours(rows: Sequence[RowMapping]) -> HourSums:
+    """Sums the `hours` and `overtime_hours` columns, which are NULL while in progress."""
+    return {
+        "total_hours": sum(row["hours"] or 0 for row in rows),
+        "overtime_hours": sum(row["overtime_hours"] or 0 for row in rows),
+    }
 
 
 @cache
@@ -92,29 +109,26 @@ def _build_statement(permission: Permission, *, has_user: bool, has_site: bool) 
     return statement
 
 
-def _build_timesheet(rows: Sequence[RowMapping]) -> TimesheetResponse:
+def _build_timesheet(
+    rows: Sequence[RowMapping], users: Mapping[UUID, UserSummary]
+) -> TimesheetResponse:
+    rows_by_user_id = defaultdict(list)
+    rows_by_date = defaultdict(list)
+    for row in rows:
+        rows_by_user_id[row["user_id"]].append(row)
+        rows_by_date[row["date"]].append(row)
+
     return TimesheetResponse(
-        items=[TimesheetEntryResponse(**row) for row in rows],
+        items=[
+            TimesheetEntryResponse(**row, user_display_name=users[row["user_id"]].display_name)
+            for row in rows
+        ],
         totals_by_user=[
-            UserTotals(user=build_user_summary(user_rows[0], "user_"), **sum_hours(user_rows))
-            for user_rows in _group_rows(rows, "user_display_name", "user_id")
+            UserTotals(user=user, **sum_hours(rows_by_user_id[user.id])) for user in users.values()
         ],
         totals_by_date=[
-            DateTotals(date=date_rows[0]["date"], **sum_hours(date_rows))
-            for date_rows in _group_rows(rows, "date")
+            DateTotals(date=date, **sum_hours(date_rows))
+            for date, date_rows in rows_by_date.items()
         ],
         **sum_hours(rows),
     )
-
-
-def _group_rows(rows: Sequence[RowMapping], *column_names: str) -> list[list[RowMapping]]:
-    """Returns one group per distinct value of `column_names`, in ascending order."""
-    get_key = itemgetter(*column_names)
-    return [list(group) for _, group in groupby(sorted(rows, key=get_key), get_key)]
-
-
-def sum_hours(rows: Sequence[RowMapping]) -> HourSums:
-    return {
-        "total_hours": sum(row["hours"] or 0 for row in rows),
-        "overtime_hours": sum(row["overtime_hours"] or 0 for row in rows),
-    }
