@@ -1,4 +1,11 @@
-import type { AlertSource, AlertState, Role, Severity, SiteStatus } from "../api/generated";
+import type {
+  AlertSource,
+  AlertState,
+  DeviceStatus,
+  Role,
+  Severity,
+  SiteStatus,
+} from "../api/generated";
 import type { StatusTone } from "../theme/tones";
 import { formatCount } from "../utils/text";
 
@@ -23,6 +30,13 @@ export const ALERT_STATES: Record<AlertState, StatusLabel> = {
   open: { label: "Open", tone: "neutral" },
   acknowledged: { label: "Acknowledged", tone: "neutral" },
   resolved: { label: "Resolved", tone: "success" },
+};
+
+export const DEVICE_STATUSES: Record<DeviceStatus, StatusLabel> = {
+  available: { label: "Available", tone: "success" },
+  issued: { label: "Issued", tone: "info" },
+  repair: { label: "Repair", tone: "warning" },
+  retired: { label: "Retired", tone: "neutral" },
 };
 
 export const ALERT_SOURCE_LABELS: Record<AlertSource, string> = {
