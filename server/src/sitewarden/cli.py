@@ -10,6 +10,8 @@ import typer
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sitewarden.admin import service as admin_service
+from sitewarden.admin.prompts import read_credentials
 from sitewarden.api_keys import service as api_key_service
 from sitewarden.api_keys.models import ApiKeyScope
 from sitewarden.config import DatabaseSettings
@@ -33,6 +35,29 @@ def migrate_database() -> None:
 def create_api_key(name: str, scope: Annotated[ApiKeyScope, typer.Option()]) -> None:
     """Create a key for the integration API and print it. Only its hash is stored."""
     print(run_transaction(lambda session: api_key_service.create_api_key(session, name, scope)))
+
+
+@app.command()
+def create_admin(email: str) -> None:
+    """Create a back office administrator. Prompts for the password, or reads it from a pipe."""
+    credentials = read_credentials(email)
+    run_transaction(lambda session: admin_service.create_administrator(session, credentials))
+    print(f"Created administrator {credentials.email}, who can sign in at /admin.")
+
+
+@app.command()
+def reset_admin_password(email: str) -> None:
+    """Set an administrator's password, end their sessions and reset their attempt limit."""
+    credentials = read_credentials(email)
+    run_transaction(lambda session: admin_service.set_password(session, credentials))
+    print(f"Changed the password of {credentials.email}.")
+
+
+@app.command()
+def delete_admin(email: str) -> None:
+    """Delete an administrator and end their sessions."""
+    run_transaction(lambda session: admin_service.delete_administrator(session, email))
+    print(f"Deleted administrator {email}.")
 
 
 @app.command()

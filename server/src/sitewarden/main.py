@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from sitewarden.admin.application import mount_back_office
 from sitewarden.config import Settings
 from sitewarden.database import create_database_engine, create_session_factory
 from sitewarden.error_handlers import ErrorResponse, register_error_handlers
@@ -50,6 +51,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.gateway = SocketGateway(settings, app.state.session_factory, EVENT_SOURCES)
     app.mount("/socket.io", app.state.gateway.asgi_app)
+    mount_back_office(app)
     return app
 
 

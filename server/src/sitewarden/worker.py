@@ -7,6 +7,7 @@ from datetime import timedelta
 from celery import Celery
 from sqlalchemy import func, select
 
+from sitewarden.admin.tasks import delete_expired_admin_data
 from sitewarden.auth.tasks import delete_expired_sign_in_data
 from sitewarden.config import Settings
 from sitewarden.database import SessionFactory, open_database
@@ -19,6 +20,7 @@ from sitewarden.sensors.tasks import delete_expired_reading_buckets, report_sile
 Task = Callable[[SessionFactory, Settings], Awaitable[None]]
 
 TASK_INTERVALS: dict[Task, timedelta] = {
+    delete_expired_admin_data: timedelta(hours=1),
     delete_expired_locations: timedelta(minutes=5),
     delete_expired_reading_buckets: timedelta(hours=1),
     delete_expired_sign_in_data: timedelta(hours=1),

@@ -1,10 +1,12 @@
 import hashlib
 import secrets
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.api_keys.models import ApiKey, ApiKeyScope
+from sitewarden.clock import get_current_time
 from sitewarden.errors import InvalidTokenError
 
 
@@ -23,6 +25,11 @@ async def authenticate_api_key(session: AsyncSession, key: str) -> ApiKeyScope:
     if scope is None:
         raise InvalidTokenError("The API key is unknown or revoked.")
     return scope
+
+
+async def revoke_api_key(session: AsyncSession, key_id: UUID) -> None:
+    statement = update(ApiKey).where(ApiKey.id == key_id, ApiKey.revoked_at.is_(None))
+    await session.execute(statement.values(revoked_at=get_current_time()))
 
 
 def _hash_key(key: str) -> bytes:

@@ -20,6 +20,7 @@ class TimesheetEntry(Record):
         ),
         Index(None, "site_id", "date"),
         Index(None, "user_id", "date"),
+        Index(None, "date"),
         Index(
             "ix_timesheet_entries_completed",
             "user_id",

@@ -1,0 +1,21 @@
+"""Converts between instants and the text of a `datetime-local` input."""
+
+from datetime import UTC, datetime
+from zoneinfo import ZoneInfo
+
+
+def format_input_time(time: datetime | None, timezone: str) -> str | None:
+    return f"{time.astimezone(ZoneInfo(timezone)):%Y-%m-%dT%H:%M}" if time else None
+
+
+def parse_input_time(text: str, timezone: str) -> datetime:
+    """Returns the first occurrence of a repeated time. A ValueError holds text for the user."""
+    zone = ZoneInfo(timezone)
+    try:
+        local_time = datetime.strptime(text, "%Y-%m-%dT%H:%M").replace(tzinfo=zone)
+        time = local_time.astimezone(UTC)
+    except (ValueError, OverflowError) as error:
+        raise ValueError("Must be a date and a time.") from error
+    if time.astimezone(zone) != local_time:
+        raise ValueError(f"The clocks in {timezone} skip this time.")
+    return time

@@ -1,0 +1,3 @@
+{% extends "list.html" %}
+
+{% block create_label %}Raise alert{% endblock %}
