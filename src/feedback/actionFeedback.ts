@@ -1,3 +1,4 @@
+import { isCancel } from "axios";
 import { getErrorMessage } from "../api/errorMessages";
 import { triggerHaptic } from "./haptics";
 import { showToast } from "./toasts";
@@ -8,6 +9,8 @@ export function reportSuccess(message: string): void {
 }
 
 export function reportFailure(error: unknown): void {
+  // The user discarded the action or signed out.
+  if (isCancel(error)) return;
   triggerHaptic("error");
   showToast({ tone: "critical", message: getErrorMessage(error) });
 }

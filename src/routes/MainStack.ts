@@ -1,6 +1,10 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AlertDetailScreen } from "../pages/alerts/AlertDetailScreen";
+import { DocumentScreen } from "../pages/documents/DocumentScreen";
+import { UploadDocumentScreen } from "../pages/documents/UploadDocumentScreen";
+import { AppearanceScreen } from "../pages/profile/AppearanceScreen";
+import { EditProfileScreen } from "../pages/profile/EditProfileScreen";
 import { SiteDetailScreen } from "../pages/site/SiteDetailScreen";
 import { NewUpdateScreen } from "../pages/updates/NewUpdateScreen";
 import { PhotoViewerScreen } from "../pages/updates/PhotoViewerScreen";
@@ -22,6 +26,10 @@ export const MainStack = createNativeStackNavigator({
     UnsentUpdates: { screen: UnsentUpdatesScreen, linking: "unsent-updates" },
     NewUpdate: { screen: NewUpdateScreen, options: MODAL_OPTIONS },
     PhotoViewer: { screen: PhotoViewerScreen, options: MODAL_OPTIONS },
+    Appearance: AppearanceScreen,
+    Document: { screen: DocumentScreen, linking: "documents/:documentId" },
+    EditProfile: { screen: EditProfileScreen, options: MODAL_OPTIONS },
+    UploadDocument: { screen: UploadDocumentScreen, options: MODAL_OPTIONS },
   },
 });
 

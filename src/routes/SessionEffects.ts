@@ -1,7 +1,9 @@
 import { useAlertToast } from "../pages/alerts/useAlertToast";
+import { useRevokedLocationToast } from "../pages/profile/useRevokedLocationToast";
 import { usePostFailureToast } from "../pages/updates/usePostFailureToast";
 import { useAlertsPrefetch } from "../services/alertService";
 import { useDiaryPrefetch } from "../services/diaryService";
+import { useLocationSharingSync } from "../services/locationSharing/useLocationSharingSync";
 import { usePostSender } from "../services/postQueue/usePostSender";
 import { useLiveEvents } from "../services/realtime/useLiveEvents";
 
@@ -11,5 +13,6 @@ export function SessionEffects(): null {
   useAlertsPrefetch();
   useDiaryPrefetch();
   usePostSender(usePostFailureToast());
+  useLocationSharingSync(useRevokedLocationToast());
   return null;
 }
