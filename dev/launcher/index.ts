@@ -43,6 +43,7 @@ Sitewarden is running. Press Ctrl-C to stop.
   Browser preview    http://localhost:${previewPort}
   Metro for a phone  http://localhost:${phonePort}
   API                http://localhost:${apiPort}
+  Back office        http://localhost:${apiPort}/admin
 `);
   return Promise.race(services.map((service) => service.waitForExit()));
 }

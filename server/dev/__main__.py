@@ -22,6 +22,7 @@ from dev.databases import DEV_DATABASE_URL, create_temporary_database, prepare_d
 from dev.mail_sink import MailSink, ReceivedMail
 from dev.paths import DEV_DATA_DIRECTORY, SERVER_DIRECTORY
 from dev.ports import LOOPBACK_HOST
+from dev.seed.administrator import DEMO_ADMINISTRATOR
 from dev.seed.organization import TEST_LOGINS
 from dev.seed.runner import seed_empty_database
 from dev.simulator import start_simulator
@@ -54,7 +55,9 @@ def run_dev_server(
 
         print(f"API: http://localhost:{port}\nTest logins (each code is printed here):")
         for email, description in TEST_LOGINS.items():
-            print(f"  {email:<28}{description}", flush=True)
+            print(f"  {email:<28}{description}")
+        print(f"Back office: http://localhost:{port}/admin")
+        print(f"  {DEMO_ADMINISTRATOR.email:<28}password {DEMO_ADMINISTRATOR.password}", flush=True)
         uvicorn.run(
             "dev.apps:create_dev_app",
             factory=True,

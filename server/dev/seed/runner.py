@@ -1,5 +1,6 @@
 from sqlalchemy import exists, select
 
+from dev.seed.administrator import seed_administrator
 from dev.seed.alerts import seed_alerts
 from dev.seed.devices import seed_devices
 from dev.seed.diary import seed_diary
@@ -13,6 +14,7 @@ from sitewarden.database import open_database
 from sitewarden.users.models import User
 
 SEEDERS = [
+    seed_administrator,
     seed_alerts,
     seed_sensors,
     seed_devices,
