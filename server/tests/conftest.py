@@ -19,7 +19,11 @@ from tests.support.factories import (
     create_user,
 )
 
-pytest_plugins = ["tests.support.device_fixtures", "tests.support.sockets"]
+pytest_plugins = [
+    "tests.support.commands",
+    "tests.support.device_fixtures",
+    "tests.support.sockets",
+]
 
 
 @pytest.fixture(scope="session")

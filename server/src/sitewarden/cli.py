@@ -1,28 +1,25 @@
 """The `sitewarden` command."""
 
-import asyncio
 import json
-from collections.abc import Awaitable, Callable
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 import typer
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.admin import service as admin_service
 from sitewarden.admin.prompts import read_credentials
 from sitewarden.api_keys import service as api_key_service
 from sitewarden.api_keys.models import ApiKeyScope
+from sitewarden.commands import run_transaction
 from sitewarden.config import DatabaseSettings
-from sitewarden.database import open_database
-from sitewarden.errors import DomainError
+from sitewarden.health.command import check_installation
+from sitewarden.imports.command import import_file
 from sitewarden.main import create_api
 from sitewarden.migrations.runner import upgrade_database
 
-Result = TypeVar("Result")
-
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("check")(check_installation)
+app.command("import")(import_file)
 
 
 @app.command("migrate")
@@ -64,19 +61,3 @@ def delete_admin(email: str) -> None:
 def export_openapi(output_path: Path) -> None:
     """Write the OpenAPI document to OUTPUT_PATH."""
     output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")
-
-
-def run_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
-    """Runs `operation` in one transaction, and exits with the message of an expected error."""
-
-    async def run_operation() -> Result:
-        database_url = DatabaseSettings.load_from_environment().database_url
-        async with open_database(database_url) as factory, factory.begin() as session:
-            return await operation(session)
-
-    try:
-        return asyncio.run(run_operation())
-    except DomainError as error:
-        raise SystemExit(str(error)) from None
-    except OperationalError as error:
-        raise SystemExit(f"The database at DATABASE_URL is unavailable: {error.orig}") from None

@@ -18,9 +18,12 @@ async def send_mail(settings: Settings, *, recipient: str, subject: str, text: s
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
     message.set_content(text)
-    await aiosmtplib.send(
-        message,
-        recipients=[recipient],
+    async with create_smtp_client(settings) as client:
+        await client.send_message(message, recipients=[recipient])
+
+
+def create_smtp_client(settings: Settings) -> aiosmtplib.SMTP:
+    return aiosmtplib.SMTP(
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,

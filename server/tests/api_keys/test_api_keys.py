@@ -1,10 +1,6 @@
-import asyncio
-
 import pytest
 from sqlalchemy import update
-from typer.testing import CliRunner
 
-from sitewarden import cli
 from sitewarden.api_keys.models import ApiKey, ApiKeyScope
 from sitewarden.clock import get_current_time
 from tests.support.factories import build_bearer_headers, create_api_key_headers
@@ -12,10 +8,8 @@ from tests.support.factories import build_bearer_headers, create_api_key_headers
 EMPTY_BATCH = {"items": []}
 
 
-async def test_command_prints_only_a_usable_key(client, settings):
-    arguments = ["create-api-key", "Payroll", "--scope", "back-office"]
-    environment = {"DATABASE_URL": settings.database_url}
-    result = await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, env=environment)
+async def test_command_prints_only_a_usable_key(client, run_command):
+    result = await run_command("create-api-key", "Payroll", "--scope", "back-office")
 
     headers = build_bearer_headers(result.stdout.strip())
     response = await client.put("/integration/sites", json=EMPTY_BATCH, headers=headers)

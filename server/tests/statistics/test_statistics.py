@@ -1,9 +1,9 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from tests.support.devices import create_device
 
 from sitewarden.sites.models import Feature
+from tests.support.devices import create_device
 from tests.support.factories import create_site, create_user, save_record
 from tests.support.timesheets import create_entry, get_totals
 
