@@ -3,7 +3,7 @@
 from sitewarden.alerts.events import ALERT_EVENT_SOURCE
 from sitewarden.alerts.router import router as alerts_router
 from sitewarden.auth.router import router as auth_router
-from sitewarden.devices.events import DEVICE_EVENT_SOURCE
+from sitewarden.devices.events import DEVICE_DELETION_EVENT_SOURCE, DEVICE_EVENT_SOURCE
 from sitewarden.devices.router import router as devices_router
 from sitewarden.diary.router import router as diary_router
 from sitewarden.documents.router import router as documents_router
@@ -52,6 +52,7 @@ EVENT_SOURCES = {
     EventName.ALERT_NEW: ALERT_EVENT_SOURCE,
     EventName.ALERT_UPDATED: ALERT_EVENT_SOURCE,
     EventName.COMMENT_NEW: COMMENT_EVENT_SOURCE,
+    EventName.DEVICE_DELETED: DEVICE_DELETION_EVENT_SOURCE,
     EventName.DEVICE_UPDATED: DEVICE_EVENT_SOURCE,
     EventName.HANDOVER_UPDATED: HANDOVER_EVENT_SOURCE,
     EventName.READING_NEW: READING_EVENT_SOURCE,

@@ -4,9 +4,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sitewarden.batches import RecordId
 from sitewarden.database import match_any
 from sitewarden.devices.models import Device
 from sitewarden.devices.readers import DEVICE_READERS, load_audiences
+from sitewarden.devices.responses import DEVICE_COLUMNS, build_device_payload
 from sitewarden.devices.schemas import DevicePayload
 from sitewarden.realtime.events import Delivery, EventSource
 
@@ -14,15 +16,17 @@ from sitewarden.realtime.events import Delivery, EventSource
 async def load_device_deliveries(
     session: AsyncSession, device_ids: Sequence[UUID]
 ) -> list[Delivery]:
-    payloads = {
-        device_id: DevicePayload(id=device_id, status=None, holder_id=None)
-        for device_id in device_ids
-    }
-    statement = select(Device.id, Device.status, Device.holder_id)
-    for row in await session.execute(statement.where(match_any(Device.id, device_ids))):
-        payloads[row.id] = DevicePayload.model_validate(row, from_attributes=True)
+    rows = await session.execute(select(*DEVICE_COLUMNS).where(match_any(Device.id, device_ids)))
     audiences = await load_audiences(session, DEVICE_READERS, device_ids)
-    return [Delivery(payload, audiences[payload.id]) for payload in payloads.values()]
+    return [Delivery(build_device_payload(row), audiences[row["id"]]) for row in rows.mappings()]
+
+
+async def load_deletion_deliveries(
+    session: AsyncSession, device_ids: Sequence[UUID]
+) -> list[Delivery]:
+    audiences = await load_audiences(session, DEVICE_READERS, device_ids)
+    return [Delivery(RecordId(id=device_id), audiences[device_id]) for device_id in device_ids]
 
 
 DEVICE_EVENT_SOURCE = EventSource(DevicePayload, load_device_deliveries)
+DEVICE_DELETION_EVENT_SOURCE = EventSource(RecordId, load_deletion_deliveries)

@@ -5,7 +5,7 @@ from sqlalchemy import RowMapping, select
 from sitewarden.access.table import Caller
 from sitewarden.devices.models import Device, DeviceStatus
 from sitewarden.devices.readers import is_storekeeper
-from sitewarden.devices.schemas import DeviceAction, DeviceResponse
+from sitewarden.devices.schemas import DeviceAction, DevicePayload, DeviceResponse
 from sitewarden.devices.subqueries import select_user_field
 from sitewarden.handovers.models import IS_PENDING, HandoverRequest
 from sitewarden.users.models import User
@@ -47,6 +47,10 @@ DEVICE_COLUMNS = (
 
 def is_deletable(status: DeviceStatus, *, ever_issued: bool) -> bool:
     return status == DeviceStatus.AVAILABLE and not ever_issued
+
+
+def build_device_payload(row: RowMapping) -> DevicePayload:
+    return DevicePayload(**row, holder_photo_url=build_photo_url(row["holder_photo_path"]))
 
 
 def build_device(row: RowMapping, caller: Caller) -> DeviceResponse:

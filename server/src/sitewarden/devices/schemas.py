@@ -60,7 +60,9 @@ class DeviceListQuery(EquipmentQuery):
     asset_tag: Text | None = None
 
 
-class DeviceResponse(ResponseModel):
+class DevicePayload(ResponseModel):
+    """The fields of a device that are the same for every caller."""
+
     id: UUID
     asset_tag: str
     type: str
@@ -76,15 +78,10 @@ class DeviceResponse(ResponseModel):
     pending_recipient_name: str | None
     ever_issued: bool
     updated_at: datetime
+
+
+class DeviceResponse(DevicePayload):
     allowed_actions: list[DeviceAction]
-
-
-class DevicePayload(ResponseModel):
-    """A changed device. `status` is null once the device is deleted."""
-
-    id: UUID
-    status: DeviceStatus | None
-    holder_id: UUID | None
 
 
 class DeviceCounts(ResponseModel):

@@ -53,7 +53,7 @@ async def delete_device(session: AsyncSession, device_id: UUID) -> None:
     if not is_deletable(device.status, ever_issued=device.ever_issued):
         raise DeviceNotDeletableError(f"Device {device_id} has been issued or retired.")
     await session.delete(device)
-    await publish_device_update(session, device_id)
+    await publish_events(session, EventName.DEVICE_DELETED, [device_id])
 
 
 async def upsert_devices(session: AsyncSession, items: Sequence[DeviceItem]) -> UpsertResult:

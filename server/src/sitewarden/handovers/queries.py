@@ -28,7 +28,7 @@ from sitewarden.devices.readers import (
     match_readable,
     select_colleagues,
 )
-from sitewarden.devices.subqueries import match_selected, select_user_field
+from sitewarden.devices.subqueries import select_user_field
 from sitewarden.errors import NotFoundError
 from sitewarden.handovers.models import IS_PENDING, HandoverRequest, HandoverState
 from sitewarden.handovers.schemas import (
@@ -160,8 +160,8 @@ def _build_page_statement(
     keys = HANDOVER_KEYSET.paginate_statement(keys, has_cursor=has_cursor)
 
     page_keys = keys.subquery() if can_read_all else _merge_party_pages(keys)
-    page = SELECT_HANDOVERS.where(match_selected(HandoverRequest.id, select(page_keys.c.id)))
-    return HANDOVER_KEYSET.paginate_statement(page, has_cursor=False)
+    page = SELECT_HANDOVERS.join(page_keys, page_keys.c.id == HandoverRequest.id)
+    return page.order_by(page_keys.c.created_at.desc(), page_keys.c.id.desc())
 
 
 def _merge_party_pages(keys: AnySelect) -> Subquery:

@@ -20,6 +20,7 @@ class EventName(StrEnum):
     ALERT_NEW = "alert:new"
     ALERT_UPDATED = "alert:updated"
     COMMENT_NEW = "comment:new"
+    DEVICE_DELETED = "device:deleted"
     DEVICE_UPDATED = "device:updated"
     HANDOVER_UPDATED = "handover:updated"
     READING_NEW = "reading:new"
