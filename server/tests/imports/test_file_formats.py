@@ -4,11 +4,13 @@ import pytest
 from openpyxl import Workbook
 from sqlalchemy import select
 
+from dev.paths import SERVER_DIRECTORY
 from sitewarden.devices.models import Device
 from sitewarden.sites.models import Site
 from sitewarden.timesheets.models import TimesheetEntry
 
 DEVICE_CSV = "Asset Tag;Name;Type\r\n007;Rüttler;Compactor\r\n"
+CYRILLIC_CSV = "Tag;Name;Type\n1;Перфоратор;Инструмент".encode("cp1251")
 DEVICE_HEADERS = ["Asset Tag", "Name", "Type"]
 
 
@@ -45,10 +47,14 @@ async def test_saved_forms_of_a_file_give_the_same_device(session, import_conten
     assert await list_devices(session) == [("007", "Rüttler")]
 
 
-async def test_encoding_option_selects_the_code_page(session, import_content):
-    content = "Tag;Name;Type\n1;Перфоратор;Инструмент".encode("cp1251")
+async def test_utf_8_is_never_read_as_a_code_page(session, run_command):
+    await run_command("import", "sites", str(SERVER_DIRECTORY / "examples/sites.csv"))
 
-    await import_content("devices", content, "--encoding", "cp1251")
+    assert "Töölö Depot" in list(await session.scalars(select(Site.name)))
+
+
+async def test_encoding_option_selects_the_code_page(session, import_content):
+    await import_content("devices", CYRILLIC_CSV, "--encoding", "cp1251")
 
     assert await list_devices(session) == [("1", "Перфоратор")]
 
@@ -74,7 +80,8 @@ async def test_unknown_columns_are_listed(import_content):
         ('Tag,Name,Type\n1,"Drill,Tool\n2,Saw,Tool', "not valid CSV from row 2"),
         ("Tag,Name,Type\n1,Drill, large,Tool", "Row 2, column 'Type': More cells follow"),
         ("Tag,Name,Type\n1.2E+11,Drill,Tool", "Row 2, column 'Tag': The spreadsheet turned"),
-        (bytes(range(255)), "--encoding"),
+        (bytes(range(255)), "input.csv is not text"),
+        (CYRILLIC_CSV, "Pass --encoding cp1251"),
     ],
 )
 async def test_unusable_file_names_the_cause(import_content, content, expected_message):

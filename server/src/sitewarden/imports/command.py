@@ -8,7 +8,7 @@ from sitewarden.commands import run_transaction
 from sitewarden.imports.dates import DateOrder
 from sitewarden.imports.kinds import IMPORTERS, ImportKind
 from sitewarden.imports.service import ImportCounts, import_table
-from sitewarden.imports.tables import read_table
+from sitewarden.imports.tables import CodePage, read_table
 
 
 def import_file(
@@ -19,8 +19,9 @@ def import_file(
         DateOrder | None, typer.Option(help="How to read dates such as 03/04/26.")
     ] = None,
     encoding: Annotated[
-        str, typer.Option(help="The code page of a CSV file that is not UTF-8 or UTF-16.")
-    ] = "cp1252",
+        CodePage | None,
+        typer.Option(help="The code page of a CSV file that is not UTF-8 or UTF-16."),
+    ] = None,
 ) -> None:
     """Create or update records from a CSV or xlsx file: all rows or none."""
 

@@ -5,17 +5,21 @@ import io
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
+from typing import Literal
 
-import charset_normalizer
+import chardet
 from pydantic.alias_generators import to_camel
 from python_calamine import CalamineError, CalamineWorkbook
 
 from sitewarden.imports.errors import UnreadableFileError
 from sitewarden.imports.kinds import Importer, normalize_name
 
-MAX_FILE_MEGABYTES = 50
+MAX_FILE_BYTES = 50 * 1024 * 1024
 HEADER_SEARCH_ROW_COUNT = 50
+UNICODE_ENCODINGS = ("utf-8", "utf-8-sig", "utf-16")
+DETECTED_CODE_PAGES = ("cp1250", "cp1251", "cp1252")
 
+CodePage = Literal["cp1250", "cp1251", "cp1252", "cp1253", "cp1254", "cp1255", "cp1256", "cp1257"]
 Row = Sequence[object]
 
 
@@ -42,10 +46,10 @@ def is_blank(cell: object) -> bool:
     return isinstance(cell, str) and not cell.strip()
 
 
-def read_table(path: Path, importer: Importer, code_page: str) -> Table:
+def read_table(path: Path, importer: Importer, code_page: CodePage | None) -> Table:
     """`code_page` applies to a CSV file that is neither UTF-8 nor UTF-16."""
-    if path.stat().st_size > MAX_FILE_MEGABYTES * 1024 * 1024:
-        raise UnreadableFileError(f"{path.name} is over {MAX_FILE_MEGABYTES} MB; split it.")
+    if path.stat().st_size > MAX_FILE_BYTES:
+        raise UnreadableFileError(f"{path.name} is over 50 MB; split it.")
     if path.suffix.lower() == ".xlsx":
         source_description, rows = _read_workbook(path, importer)
     else:
@@ -64,16 +68,23 @@ def read_table(path: Path, importer: Importer, code_page: str) -> Table:
     )
 
 
-def _read_csv(path: Path, importer: Importer, code_page: str) -> tuple[str, Sequence[Row]]:
-    decoding = charset_normalizer.from_path(
-        path, cp_isolation=["utf_8", "utf_16", code_page]
-    ).best()
-    if decoding is None:
+def _read_csv(
+    path: Path, importer: Importer, code_page: CodePage | None
+) -> tuple[str, Sequence[Row]]:
+    content = path.read_bytes()
+    candidates = [*UNICODE_ENCODINGS, *([code_page] if code_page else DETECTED_CODE_PAGES)]
+    encoding = chardet.detect(
+        content, max_bytes=MAX_FILE_BYTES, include_encodings=candidates, compat_names=False
+    )["encoding"]
+    if encoding is None:
+        raise UnreadableFileError(f"{path.name} is not text; save it as xlsx or CSV UTF-8.")
+    # In a short file one code page is easily mistaken for another, which would corrupt names.
+    if encoding not in (*UNICODE_ENCODINGS, code_page or "cp1252"):
         raise UnreadableFileError(
-            f"{path.name} is not text in UTF-8, UTF-16 or {code_page}. "
-            "Save it as xlsx or CSV UTF-8, or name its code page with --encoding."
+            f"{path.name} appears to use code page {encoding}. Pass --encoding {encoding} to "
+            "confirm that, or --encoding cp1252 for Western European text."
         )
-    lines = io.StringIO(str(decoding), newline=None).readlines()
+    lines = io.StringIO(content.decode(encoding), newline=None).readlines()
     if not lines:
         raise UnreadableFileError(f"{path.name} is empty.")
 
@@ -89,7 +100,7 @@ def _read_csv(path: Path, importer: Importer, code_page: str) -> tuple[str, Sequ
     except csv.Error as error:
         message = f"{path.name} is not valid CSV from row {len(rows) + 1}: {error}."
         raise UnreadableFileError(message) from error
-    return f"CSV in {decoding.encoding}", rows
+    return f"CSV in {encoding}", rows
 
 
 def _read_workbook(path: Path, importer: Importer) -> tuple[str, Sequence[Row]]:
