@@ -16,7 +16,7 @@ from sitewarden.imports.kinds import Importer, normalize_name
 
 MAX_FILE_BYTES = 50 * 1024 * 1024
 HEADER_SEARCH_ROW_COUNT = 50
-UNICODE_ENCODINGS = ("utf-8", "utf-8-sig", "utf-16")
+UNICODE_ENCODINGS = ("ascii", "utf-8", "utf-8-sig", "utf-16")
 DETECTED_CODE_PAGES = ("cp1250", "cp1251", "cp1252")
 
 CodePage = Literal["cp1250", "cp1251", "cp1252", "cp1253", "cp1254", "cp1255", "cp1256", "cp1257"]
