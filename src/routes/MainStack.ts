@@ -5,6 +5,7 @@ import { DocumentScreen } from "../pages/documents/DocumentScreen";
 import { UploadDocumentScreen } from "../pages/documents/UploadDocumentScreen";
 import { AppearanceScreen } from "../pages/profile/AppearanceScreen";
 import { EditProfileScreen } from "../pages/profile/EditProfileScreen";
+import { PeopleOnSiteScreen } from "../pages/presence/PeopleOnSiteScreen";
 import { SiteDetailScreen } from "../pages/site/SiteDetailScreen";
 import { NewUpdateScreen } from "../pages/updates/NewUpdateScreen";
 import { PhotoViewerScreen } from "../pages/updates/PhotoViewerScreen";
@@ -22,6 +23,7 @@ export const MainStack = createNativeStackNavigator({
     Tabs: MainTabs,
     AlertDetail: { screen: AlertDetailScreen, linking: "alerts/:alertId" },
     SiteDetail: { screen: SiteDetailScreen, linking: "sites/:siteId/:tab?" },
+    PeopleOnSite: { screen: PeopleOnSiteScreen, linking: "sites/:siteId/people" },
     UpdateDetail: { screen: UpdateDetailScreen, linking: "updates/:updateId" },
     UnsentUpdates: { screen: UnsentUpdatesScreen, linking: "unsent-updates" },
     NewUpdate: { screen: NewUpdateScreen, options: MODAL_OPTIONS },

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { AlertsScreen } from "../pages/alerts/AlertsScreen";
+import { HoursScreen } from "../pages/hours/HoursScreen";
 import { MapScreen } from "../pages/map/MapScreen";
 import { ProfileScreen } from "../pages/profile/ProfileScreen";
 import { TabBar } from "./tabBar/TabBar";
@@ -10,6 +11,7 @@ export const MainTabs = createBottomTabNavigator({
   screens: {
     Map: { screen: MapScreen, linking: "map" },
     Alerts: { screen: AlertsScreen, linking: "alerts" },
+    Hours: { screen: HoursScreen, linking: "hours/:view?" },
     Profile: { screen: ProfileScreen, linking: "profile" },
   },
 });

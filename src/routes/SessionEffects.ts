@@ -1,4 +1,5 @@
 import { useAlertToast } from "../pages/alerts/useAlertToast";
+import { useTimesheetPrefetch } from "../pages/hours/useTimesheetPrefetch";
 import { useRevokedLocationToast } from "../pages/profile/useRevokedLocationToast";
 import { usePostFailureToast } from "../pages/updates/usePostFailureToast";
 import { useAlertsPrefetch } from "../services/alertService";
@@ -12,6 +13,7 @@ export function SessionEffects(): null {
   useLiveEvents(useAlertToast());
   useAlertsPrefetch();
   useDiaryPrefetch();
+  useTimesheetPrefetch();
   usePostSender(usePostFailureToast());
   useLocationSharingSync(useRevokedLocationToast());
   return null;

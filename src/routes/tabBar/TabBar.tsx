@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import type { IconName } from "../../components/icons";
+import { useHoursViews } from "../../pages/hours/useHoursViews";
 import { useUnreadAlertCountQuery } from "../../services/alertService";
 import { createStylesHook } from "../../theme/createStylesHook";
 import { getTabBarBottomOffset, RADII, TAB_BAR } from "../../theme/layout";
@@ -19,10 +20,12 @@ const TABS: { name: string; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const unreadCount = useUnreadAlertCountQuery().data;
+  const hasHoursTab = useHoursViews().length > 0;
+  const tabs = TABS.filter(({ name }) => name !== "Hours" || hasHoursTab);
   const selectedName = state.routeNames[state.index];
-  const selectedIndex = TABS.findIndex(({ name }) => name === selectedName);
-  const indicatorIndex = selectedIndex < 0 ? TABS.length - 1 : selectedIndex;
-  const indicatorOffset = `${(indicatorIndex / TABS.length) * 100}%` as const;
+  const selectedIndex = tabs.findIndex(({ name }) => name === selectedName);
+  const indicatorIndex = selectedIndex < 0 ? tabs.length - 1 : selectedIndex;
+  const indicatorOffset = `${(indicatorIndex / tabs.length) * 100}%` as const;
   const indicatorStyle = useAnimatedStyle(() => ({
     left: withTiming(indicatorOffset, MOTION.slide),
     opacity: withTiming(selectedIndex < 0 ? 0 : 1, MOTION.slide),
@@ -32,8 +35,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="tablist" style={[styles.bar, { bottom: getTabBarBottomOffset(insets.bottom) }]}>
       <View style={[styles.surface, styles.pill]}>
         <View style={styles.tabs}>
-          <Animated.View style={[styles.indicator, indicatorStyle]} />
-          {TABS.map(({ name, icon }) => (
+          <Animated.View
+            style={[styles.indicator, { width: `${100 / tabs.length}%` }, indicatorStyle]}
+          />
+          {tabs.map(({ name, icon }) => (
             <TabButton
               key={name}
               label={name}
@@ -69,7 +74,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   tabs: { flex: 1, flexDirection: "row" },
   indicator: {
     position: "absolute",
-    width: `${100 / TABS.length}%`,
     height: TAB_BAR.indicatorHeight,
     borderRadius: RADII.pill,
     backgroundColor: colors.tabBarIndicator,
