@@ -3,18 +3,24 @@ import { MIN_TOUCH_TARGET, RADII } from "../theme/layout";
 import { SelectableSurface } from "./SelectableSurface";
 import { Text } from "./Text";
 
-type Props = { label: string; count: number; isSelected: boolean; onPress: () => void };
+type Props = {
+  label: string;
+  /** Undefined while it is unknown. */
+  count: number | undefined;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
 export function CountTile({ label, count, isSelected, onPress }: Props) {
   return (
     <SelectableSurface
-      aria-label={`${label}, ${count}`}
+      aria-label={count === undefined ? label : `${label}, ${count}`}
       isSelected={isSelected}
       onPress={onPress}
       style={styles.tile}
     >
       <Text variant="title3" color={isSelected ? "accentText" : "textPrimary"}>
-        {count}
+        {count?.toLocaleString("en") ?? "–"}
       </Text>
       <Text variant="caption" color={isSelected ? "accentText" : "textSecondary"}>
         {label}
@@ -28,7 +34,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,
     minHeight: 56,
-    padding: 2,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
     borderRadius: RADII.control,
   },
 });

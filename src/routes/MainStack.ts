@@ -1,6 +1,11 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AlertDetailScreen } from "../pages/alerts/AlertDetailScreen";
+import { DeviceDetailScreen } from "../pages/devices/detail/DeviceDetailScreen";
+import { DeviceFormScreen } from "../pages/devices/inventory/DeviceFormScreen";
+import { RequestHandoverScreen } from "../pages/devices/requests/RequestHandoverScreen";
+import { AssetTagScannerScreen } from "../pages/devices/scanner/AssetTagScannerScreen";
+import { DeviceScannerScreen } from "../pages/devices/scanner/DeviceScannerScreen";
 import { DocumentScreen } from "../pages/documents/DocumentScreen";
 import { UploadDocumentScreen } from "../pages/documents/UploadDocumentScreen";
 import { AppearanceScreen } from "../pages/profile/AppearanceScreen";
@@ -32,6 +37,11 @@ export const MainStack = createNativeStackNavigator({
     Document: { screen: DocumentScreen, linking: "documents/:documentId" },
     EditProfile: { screen: EditProfileScreen, options: MODAL_OPTIONS },
     UploadDocument: { screen: UploadDocumentScreen, options: MODAL_OPTIONS },
+    DeviceDetail: { screen: DeviceDetailScreen, linking: "devices/:deviceId" },
+    DeviceForm: { screen: DeviceFormScreen, options: MODAL_OPTIONS },
+    RequestHandover: { screen: RequestHandoverScreen, options: MODAL_OPTIONS },
+    DeviceScanner: { screen: DeviceScannerScreen, linking: "scanner", options: MODAL_OPTIONS },
+    AssetTagScanner: { screen: AssetTagScannerScreen, options: MODAL_OPTIONS },
   },
 });
 

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { SiteResponse } from "../../api/generated";
 import type { IconName } from "../../components/icons";
+import { EquipmentTab } from "../devices/equipment/EquipmentTab";
 import { DiaryTab } from "../diary/DiaryTab";
 import { EnvironmentTab } from "../environment/EnvironmentTab";
 import { UpdatesTab } from "../updates/UpdatesTab";
@@ -19,6 +20,7 @@ const SITE_TABS: SiteTabDefinition[] = [
   { value: "updates", label: "Updates", icon: "Gallery", Content: UpdatesTab },
   { value: "diary", label: "Diary", icon: "Book1", Content: DiaryTab },
   { value: "environment", label: "Environment", icon: "Wind", Content: EnvironmentTab },
+  { value: "equipment", label: "Equipment", icon: "Box", Content: EquipmentTab },
 ];
 
 /** The server has already limited `site.features` to those that the user's role may use. */

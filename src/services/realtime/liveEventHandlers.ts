@@ -1,6 +1,8 @@
 import type { LiveEvents } from "../../api/generated";
 import { handleNewAlert, handleUpdatedAlert } from "../alertCache";
+import { DEVICES_QUERY_KEY, handleUpdatedDevice } from "../deviceCache";
 import { getReadingsQueryKey, handleNewReading } from "../environmentService";
+import { HANDOVERS_QUERY_KEY } from "../handoverService";
 import { SITES_QUERY_KEY } from "../siteService";
 import { handleNewComment, handleNewUpdate } from "../updateCache";
 import { ALL_QUERIES_KEY, type LiveEventContext } from "./LiveEventContext";
@@ -13,6 +15,9 @@ const LIVE_EVENT_HANDLERS: LiveEventHandlers = {
   "alert:new": handleNewAlert,
   "alert:updated": handleUpdatedAlert,
   "comment:new": handleNewComment,
+  "device:deleted": (_, { scheduleRefetch }) => scheduleRefetch(DEVICES_QUERY_KEY),
+  "device:updated": handleUpdatedDevice,
+  "handover:updated": (_, { scheduleRefetch }) => scheduleRefetch(HANDOVERS_QUERY_KEY),
   "reading:new": handleNewReading,
   "site:updated": ({ id }, { scheduleRefetch }) => {
     scheduleRefetch(SITES_QUERY_KEY);
