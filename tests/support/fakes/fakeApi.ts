@@ -34,8 +34,14 @@ export function createFakeApi() {
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
 
-function parseRequest({ method = "", url = "", data, headers }: InternalAxiosRequestConfig) {
-  const { pathname, searchParams } = new URL(url);
+function parseRequest({
+  method = "",
+  baseURL,
+  url = "",
+  data,
+  headers,
+}: InternalAxiosRequestConfig) {
+  const { pathname, searchParams } = new URL(url, baseURL);
   return {
     method: method.toUpperCase(),
     path: pathname,
