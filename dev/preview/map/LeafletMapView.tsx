@@ -6,7 +6,13 @@ import { useTheme } from "../../../src/theme/ThemeProvider";
 import { ArchiveTileLayer, fetchTileArchive } from "./ArchiveTileLayer";
 import { LeafletMarker } from "./LeafletMarker";
 
-const MAP_OPTIONS = { attributionControl: false, zoomControl: false, zoomSnap: 0, maxZoom: 20 };
+const MAP_OPTIONS = {
+  attributionControl: false,
+  zoomControl: false,
+  zoomSnap: 0,
+  maxZoom: 20,
+  worldCopyJump: true,
+};
 
 /** Replaces react-native-maps, which has no browser implementation. */
 export function LeafletMapView({
@@ -32,7 +38,7 @@ export function LeafletMapView({
 
   useEffect(() => {
     map?.on("click", () => reportPress());
-    map?.on("moveend", () => reportCamera({ center: map.getCenter(), zoom: map.getZoom() }));
+    map?.on("moveend", () => reportCamera({ center: map.getCenter().wrap(), zoom: map.getZoom() }));
   }, [map]);
 
   useEffect(() => {

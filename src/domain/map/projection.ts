@@ -35,3 +35,7 @@ export function getCameraBounds({ center, zoom }: Camera, { width, height }: Siz
   const southEast = unprojectPoint({ x: x + width / 2, y: y + height / 2 }, zoom);
   return { west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat };
 }
+
+export function containsPosition(bounds: Bounds, { lat, lng }: Position): boolean {
+  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
+}

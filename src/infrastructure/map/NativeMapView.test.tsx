@@ -1,7 +1,8 @@
-import { fireEventAsync, renderAsync, screen, waitFor } from "@testing-library/react-native";
+import { renderAsync, screen, waitFor } from "@testing-library/react-native";
 import { Paths } from "expo-file-system";
 import { Text } from "react-native";
 import { Marker, UrlTile } from "react-native-maps";
+import { emitMapReady } from "../../../tests/support/emitMapReady";
 import { installFakeTileArchive } from "../../../tests/support/fakes/fakeTileArchive";
 import { NativeMapView } from "./NativeMapView";
 
@@ -27,7 +28,7 @@ async function renderMap(onTileError = jest.fn()) {
       onTileError={onTileError}
     />,
   );
-  await fireEventAsync(screen.getByTestId("map"), "mapReady");
+  await emitMapReady();
 }
 
 beforeEach(() => Paths.document.list().forEach((entry) => entry.delete()));

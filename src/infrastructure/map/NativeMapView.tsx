@@ -66,7 +66,7 @@ export function NativeMapView({
     >
       <BundledTiles colorScheme={colorScheme} onError={onTileError} />
       {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} />
+        <NativeMarker key={`${colorScheme}:${marker.key}`} marker={marker} />
       ))}
     </MapView>
   );

@@ -1,0 +1,77 @@
+import { useMemo, useState } from "react";
+import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Position } from "../../domain/dependencies/LocationService";
+import { fitCamera, getZoomCorrection } from "../../domain/map/camera";
+import {
+  containsPosition,
+  getCameraBounds,
+  type Camera,
+  type Size,
+} from "../../domain/map/projection";
+import { getTabBarBottomOffset, TAB_BAR } from "../../theme/layout";
+
+const SITE_ZOOM = 17;
+/** The search bar, the status strip and the height of a pin. */
+const TOP_PADDING = 180;
+/** A pin's name and the attribution. */
+const BOTTOM_PADDING = 64;
+/** Half of a typical name pill. */
+const HORIZONTAL_PADDING = 70;
+/** The camera moves before the site sheet is measured. */
+const ESTIMATED_SHEET_HEIGHT = 380;
+
+export type MapCamera = ReturnType<typeof useMapCamera>;
+
+/** Frames all of `sites` until another camera is requested. */
+export function useMapCamera(sites: Position[]) {
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [size, setSize] = useState<Size>(windowSize);
+  const [requestedCamera, setRequestedCamera] = useState<Camera | null>(null);
+  const [lastReport, setLastReport] = useState<{ camera: Camera; targetCamera: Camera }>();
+
+  const padding = {
+    top: insets.top + TOP_PADDING,
+    bottom: getTabBarBottomOffset(insets.bottom) + TAB_BAR.height + BOTTOM_PADDING,
+    horizontal: HORIZONTAL_PADDING,
+  };
+  // Memoized by value, so that a status change does not undo the user's panning.
+  const { center, zoom } = fitCamera(sites, size, padding, SITE_ZOOM);
+  const { lat, lng } = center;
+  const overviewCamera = useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);
+
+  const targetCamera = requestedCamera ?? overviewCamera;
+  // A new target applies at once, so that its markers are mounted before the animation ends.
+  const currentCamera =
+    lastReport?.targetCamera === targetCamera ? lastReport.camera : targetCamera;
+  const bounds = getCameraBounds(currentCamera, size);
+
+  return {
+    size,
+    targetCamera,
+    currentCamera,
+    hasSitesOutOfView: sites.some((site) => !containsPosition(bounds, site)),
+    fitPositions: (positions: Position[]) => fitCamera(positions, size, padding),
+    moveCamera: setRequestedCamera,
+    // The copy has a new identity, which moves the map even if the overview was the last target.
+    showAllSites: () => setRequestedCamera({ ...overviewCamera }),
+    showPosition(position: Position) {
+      setRequestedCamera(fitCamera([position], size, padding, currentCamera.zoom));
+    },
+    showSiteAboveSheet(site: Position) {
+      const sheetPadding = { ...padding, bottom: ESTIMATED_SHEET_HEIGHT };
+      const maxZoom = Math.max(SITE_ZOOM, currentCamera.zoom);
+      setRequestedCamera(fitCamera([site], size, sheetPadding, maxZoom));
+    },
+    handleCameraChange(camera: Camera) {
+      setLastReport({ camera, targetCamera });
+      const correctedCamera = getZoomCorrection(camera, size);
+      if (correctedCamera) setRequestedCamera(correctedCamera);
+    },
+    handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+      // A detached tab measures 0 × 0.
+      if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    },
+  };
+}
