@@ -45,6 +45,13 @@ export function findExtremes(points: ChartPoint[]): { low: ChartPoint; high: Cha
   };
 }
 
+/** `points` must not be empty. */
+export function findNearestPoint(points: ChartPoint[], time: number): ChartPoint {
+  return points.reduce((nearest, point) =>
+    Math.abs(point.time - time) < Math.abs(nearest.time - time) ? point : nearest,
+  );
+}
+
 /** Returns the `slice` bounds of each run of `points` that are at most `maxGapMs` apart. */
 export function findSegments(points: ChartPoint[], maxGapMs: number): [number, number][] {
   const startIndexes = points.flatMap(({ time }, index) =>

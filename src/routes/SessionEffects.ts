@@ -6,6 +6,7 @@ import { useAlertsPrefetch } from "../services/alertService";
 import { useDiaryPrefetch } from "../services/diaryService";
 import { useLocationSharingSync } from "../services/locationSharing/useLocationSharingSync";
 import { usePostSender } from "../services/postQueue/usePostSender";
+import { usePushRegistration } from "../services/pushService";
 import { useLiveEvents } from "../services/realtime/useLiveEvents";
 
 /** Runs the work that continues on every screen while a user is signed in. */
@@ -16,5 +17,6 @@ export function SessionEffects(): null {
   useTimesheetPrefetch();
   usePostSender(usePostFailureToast());
   useLocationSharingSync(useRevokedLocationToast());
+  usePushRegistration();
   return null;
 }

@@ -1,6 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { FAKE_PUSH_TOKEN } from "../../dev/fakePush";
-import { ingestReadings, listAlerts, listSites, type AlertResponse, type SiteResponse } from "../../src/api/generated";
+import {
+  ingestReadings,
+  listAlerts,
+  listSites,
+  type AlertResponse,
+  type SiteResponse,
+} from "../../src/api/generated";
 import { setUpRealServer } from "../support/realServer";
 import { launchApp, pressControl } from "../support/renderApp";
 
@@ -33,7 +39,11 @@ test("a reading above the limit appears live", async () => {
   const client = await server.createBackOfficeClient();
   await server.launchSignedIn("supervisor", getEnvironmentPath("Central Station Annex"));
   await screen.findByText("Limit 85");
-  const reading = { sensorExternalId: "central-station-noise", at: new Date().toISOString(), value: 91 };
+  const reading = {
+    sensorExternalId: "central-station-noise",
+    at: new Date().toISOString(),
+    value: 91,
+  };
 
   await act(() => ingestReadings({ client, body: { items: [reading] } }));
 
@@ -58,7 +68,9 @@ describe("push", () => {
     await server.signIn("worker");
 
     await waitFor(async () => {
-      const index = httpAdapter.mock.calls.findIndex(([{ data }]) => data?.includes(FAKE_PUSH_TOKEN));
+      const index = httpAdapter.mock.calls.findIndex(([{ data }]) =>
+        data?.includes(FAKE_PUSH_TOKEN),
+      );
       expect(await httpAdapter.mock.results[index].value).toMatchObject({ status: 200 });
     });
   });

@@ -44,6 +44,12 @@ def test_nearer_source_has_more_weight():
     assert predict_values(Metric.TEMP, sources, START_HOUR)[START_HOUR] == pytest.approx(15)
 
 
+def test_dust_at_one_of_three_sites_does_not_spread():
+    sources = [Source(1, build_history([value])) for value in (10, 12, 130)]
+
+    assert predict_values(Metric.PM25, sources, START_HOUR)[START_HOUR] == pytest.approx(12)
+
+
 def test_values_stay_physically_possible():
     history = build_history([50] * 12 + [95] * 12) | {START_HOUR + 3: 100}
 

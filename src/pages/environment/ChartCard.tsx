@@ -7,7 +7,7 @@ import { LineChart, type LineChartProps } from "./chart/LineChart";
 
 const EMPTY_CHART_HEIGHT = 176;
 
-type Props = Omit<LineChartProps, "onInspect"> & {
+type Props = Omit<LineChartProps, "inspectedPoint" | "onInspect"> & {
   /** Renders what precedes the chart. `inspectedPoint` is set during a drag. */
   children: (inspectedPoint: ChartPoint | undefined) => ReactNode;
 };
@@ -18,7 +18,7 @@ export function ChartCard({ children, ...chartProps }: Props) {
     <Card>
       {children(inspectedPoint)}
       {chartProps.points.length > 0 ? (
-        <LineChart {...chartProps} onInspect={setInspectedPoint} />
+        <LineChart {...chartProps} inspectedPoint={inspectedPoint} onInspect={setInspectedPoint} />
       ) : (
         <Card variant="panel" style={styles.emptyChart}>
           <Text color="textSecondary" align="center">

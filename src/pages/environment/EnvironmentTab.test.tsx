@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { CartesianChart, Line } from "victory-native";
 import { buildProfile, buildSite } from "../../../tests/support/builders/coreBuilders";
-import { buildMetricForecast, buildReading, buildSensorSeries } from "../../../tests/support/builders/environmentBuilders";
+import {
+  buildMetricForecast,
+  buildReading,
+  buildSensorSeries,
+} from "../../../tests/support/builders/environmentBuilders";
 import { createTestApp, pressControl, setOnline } from "../../../tests/support/renderApp";
 import { MINUTE_MS } from "../../utils/instants";
 
@@ -9,7 +13,10 @@ const NOISE = { name: "Main gate", metric: "noise", unit: "dB", value: 70 } as c
 
 afterEach(() => jest.useRealTimers());
 
-async function launchWithSensors(sensors, { path = "environment", user = buildProfile({ role: "supervisor" }), ...siteOverrides } = {}) {
+async function launchWithSensors(
+  sensors,
+  { path = "environment", user = buildProfile({ role: "supervisor" }), ...siteOverrides } = {},
+) {
   const site = buildSite({
     sensorIds: sensors.map(({ sensorId }) => sensorId),
     latestReadings: sensors.flatMap(({ latest }) => latest ?? []),
@@ -24,24 +31,50 @@ async function launchWithSensors(sensors, { path = "environment", user = buildPr
 async function launchWithForecast(items) {
   const site = buildSite();
   const app = createTestApp({ user: buildProfile({ role: "supervisor" }), sites: [site] });
-  app.api.setResponse("GET /sites/:id/forecast", { sourceSiteCount: 3, nearestDistanceKm: 12.3, items });
+  app.api.setResponse("GET /sites/:id/forecast", {
+    sourceSiteCount: 3,
+    nearestDistanceKm: 12.3,
+    items,
+  });
   await app.launchSignedIn(`sites/${site.id}/environment`);
   return app;
 }
 
+/** Leaves timeouts and frames real, so that advancing the clock computes no animation. */
+function installFakeClock() {
+  jest.useFakeTimers({
+    doNotFake: [
+      "setTimeout",
+      "clearTimeout",
+      "setImmediate",
+      "nextTick",
+      "queueMicrotask",
+      "requestAnimationFrame",
+      "cancelAnimationFrame",
+      "performance",
+    ],
+  });
+}
+
 async function advanceMinutes(minutes) {
-  jest.setSystemTime(Date.now() + (minutes - 1) * MINUTE_MS);
-  await act(async () => jest.advanceTimersByTime(MINUTE_MS));
+  await act(async () => jest.advanceTimersByTime(minutes * MINUTE_MS));
 }
 
 async function measureChart() {
   await screen.findByRole("img", { name: /last 24 hours/ });
-  const [container] = screen.UNSAFE_getByType(CartesianChart).findAll(({ props }) => props.onLayout);
-  await act(async () => fireEvent(container, "layout", { nativeEvent: { layout: { width: 300, height: 156 } } }));
+  const [container] = screen
+    .UNSAFE_getByType(CartesianChart)
+    .findAll(({ props }) => props.onLayout);
+  await act(async () =>
+    fireEvent(container, "layout", { nativeEvent: { layout: { width: 300, height: 156 } } }),
+  );
 }
 
 function buildSeries(agesInMinutes) {
-  return agesInMinutes.map((age) => ({ at: new Date(Date.now() - age * MINUTE_MS).toISOString(), value: 7.7 }));
+  return agesInMinutes.map((age) => ({
+    at: new Date(Date.now() - age * MINUTE_MS).toISOString(),
+    value: 7.7,
+  }));
 }
 
 describe("a site with sensors", () => {
@@ -64,17 +97,23 @@ describe("a site with sensors", () => {
   });
 
   test("names sensors that share a metric", async () => {
-    await launchWithSensors([buildReading(), buildReading({ name: "Roof" })].map(buildSensorSeries));
+    await launchWithSensors(
+      [buildReading(), buildReading({ name: "Roof" })].map(buildSensorSeries),
+    );
 
     expect(await screen.findByText("Roof · just now")).toBeOnTheScreen();
   });
 
   test("leaves a gap in the line where readings are missing", async () => {
-    await launchWithSensors([{ ...buildSensorSeries(buildReading()), series: buildSeries([125, 120, 10, 5]) }]);
+    await launchWithSensors([
+      { ...buildSensorSeries(buildReading()), series: buildSeries([125, 120, 10, 5]) },
+    ]);
 
     await measureChart();
 
-    expect(screen.UNSAFE_getAllByType(Line).map(({ props }) => props.points.length)).toEqual([2, 3]);
+    expect(screen.UNSAFE_getAllByType(Line).map(({ props }) => props.points.length)).toEqual([
+      2, 3,
+    ]);
   });
 
   test("shows the newest live reading without a request", async () => {
@@ -91,7 +130,7 @@ describe("a site with sensors", () => {
   });
 
   test("marks a reading stale after 31 minutes offline, without a refetch", async () => {
-    jest.useFakeTimers();
+    installFakeClock();
     const { api, dependencies } = await launchWithSensors([buildSensorSeries(buildReading())]);
     await screen.findByText("4.2 m/s");
     await setOnline(dependencies, false);
@@ -153,7 +192,7 @@ describe("a site without sensors", () => {
     [61, "22 °C"],
     [121, "This forecast has expired"],
   ])("after %i minutes offline shows %s", async (minutes, expectedText) => {
-    jest.useFakeTimers();
+    installFakeClock();
     const { dependencies } = await launchWithForecast([buildMetricForecast([18, 22])]);
     await screen.findByText("18 °C");
     await setOnline(dependencies, false);

@@ -46,8 +46,8 @@ export function SensorChartCard({ sensor, now, timeZone }: Props) {
               <Text role="heading" variant="headline">
                 {METRICS[metric].label}
               </Text>
-              <Text variant="footnote" color="textSecondary">
-                {sensor.name}
+              <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+                {`${sensor.name} · 24 hours`}
               </Text>
             </View>
             {tag && <Tag {...tag} />}
@@ -98,6 +98,6 @@ function describeChart(sensor: SensorSeries, points: ChartPoint[], timeZone: str
 
 const styles = StyleSheet.create({
   header: { alignItems: "center" },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   reading: { alignItems: "baseline", justifyContent: "space-between" },
 });

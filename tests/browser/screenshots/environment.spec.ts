@@ -11,10 +11,16 @@ async function openSiteTab(app: AppDriver, page: Page, siteName: string, tab = "
   await app.launch(`/sites/${sites.find(({ name }) => name === siteName)?.id}/${tab}`);
 }
 
-function transformSensors(api: ApiInterceptor, getChanges: (sensor: SensorSeries) => Partial<SensorSeries>) {
-  return api.transformResponse<{ items: SensorSeries[] }>("GET /sites/:id/readings", ({ items }) => ({
-    items: items.map((sensor) => ({ ...sensor, ...getChanges(sensor) })),
-  }));
+function transformSensors(
+  api: ApiInterceptor,
+  getChanges: (sensor: SensorSeries) => Partial<SensorSeries>,
+) {
+  return api.transformResponse<{ items: SensorSeries[] }>(
+    "GET /sites/:id/readings",
+    ({ items }) => ({
+      items: items.map((sensor) => ({ ...sensor, ...getChanges(sensor) })),
+    }),
+  );
 }
 
 test("readings", async ({ app, page }) => {
@@ -29,7 +35,8 @@ test("readings", async ({ app, page }) => {
 
   await chart.hover();
   await page.mouse.down();
-  await page.mouse.move(120, 320, { steps: 8 });
+  const { x, y, width, height } = await chart.boundingBox();
+  await page.mouse.move(x + 0.7 * width, y + height / 2, { steps: 8 });
   await expect(page.getByText(/^(Today|Yesterday), \d\d:\d\d$/)).toBeVisible();
   await app.captureState("environment/drag");
   await page.mouse.up();
@@ -55,7 +62,10 @@ test("forecast", async ({ app, api, page }) => {
   await expect(page.getByText("Forecast, not measured")).toBeVisible();
   await app.captureState("environment/forecast");
 
-  await api.transformResponse<ForecastResponse>("GET /sites/:id/forecast", (body) => ({ ...body, items: [] }));
+  await api.transformResponse<ForecastResponse>("GET /sites/:id/forecast", (body) => ({
+    ...body,
+    items: [],
+  }));
   await page.reload();
   await expect(page.getByText("No forecast yet")).toBeVisible();
   await app.captureState("environment/no-forecast");

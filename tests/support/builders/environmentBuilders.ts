@@ -24,7 +24,13 @@ export function buildSensorSeries(latest: LatestReading): SensorSeries {
 }
 
 /** `values` are hourly, starting now. */
-export function buildMetricForecast(values: number[], overrides: Partial<MetricForecast> = {}): MetricForecast {
-  const series = values.map((value, index) => ({ at: new Date(Date.now() + index * HOUR_MS).toISOString(), value }));
+export function buildMetricForecast(
+  values: number[],
+  overrides: Partial<MetricForecast> = {},
+): MetricForecast {
+  const series = values.map((value, index) => ({
+    at: new Date(Date.now() + index * HOUR_MS).toISOString(),
+    value,
+  }));
   return { metric: "temp", unit: "°C", series, ...overrides };
 }

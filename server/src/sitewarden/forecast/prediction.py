@@ -38,12 +38,16 @@ def get_hour_index(time: datetime) -> int:
 
 
 def predict_values(metric: Metric, sources: Sequence[Source], start_hour: int) -> dict[int, float]:
-    """Maps each hour index from `start_hour` to the inverse-distance mean of the `sources`."""
+    """Maps each hour index from `start_hour` to the `sources`' value, weighted by nearness."""
     hours = range(start_hour, start_hour + FORECAST_HOUR_COUNT)
     predictions = [_extrapolate_source(source, hours, DECAY_HOURS[metric]) for source in sources]
     weights = [1 / max(source.distance_km, MIN_WEIGHTING_DISTANCE_KM) for source in sources]
+    # Work at one site raises its dust many times over, which a mean would spread to the others.
+    combine_values = _compute_weighted_median if metric == Metric.PM25 else fmean
     return {
-        hour: _clamp_value(metric, fmean([values[hour] for values in predictions], weights))
+        hour: _clamp_value(
+            metric, combine_values([values[hour] for values in predictions], weights)
+        )
         for hour in hours
     }
 
@@ -70,6 +74,13 @@ def _compute_daily_profile(hourly_means: Mapping[int, float]) -> list[float]:
         fmean([medians[(hour + offset) % HOURS_PER_DAY] for offset in PROFILE_SMOOTHING_OFFSETS])
         for hour in range(HOURS_PER_DAY)
     ]
+
+
+def _compute_weighted_median(values: Sequence[float], weights: Sequence[float]) -> float:
+    """Returns the weighted mean of one or two `values`, among which no outlier can be told."""
+    if len(values) <= 2:
+        return fmean(values, weights)
+    return min(values, key=lambda value: fmean([abs(value - other) for other in values], weights))
 
 
 def _clamp_value(metric: Metric, value: float) -> float:

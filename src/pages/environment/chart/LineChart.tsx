@@ -1,8 +1,9 @@
-import { memo } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View, type StyleProp, type TextStyle } from "react-native";
 import { Text } from "../../../components/Text";
 import { formatTime } from "../../../utils/instants";
 import { ChartCanvas, type ChartCanvasProps } from "./ChartCanvas";
+import { ChartCursor, type ChartCursorProps } from "./ChartCursor";
 import { ThresholdLabels } from "./ThresholdLabels";
 import {
   CANVAS_HEIGHT,
@@ -12,19 +13,21 @@ import {
   PLOT_INSET,
 } from "./valueAxis";
 
-export type LineChartProps = Omit<ChartCanvasProps, "axis"> & {
-  timeZone: string;
-  /** The end of `timeRange` that is labelled "Now". */
-  nowEdge: "start" | "end";
-  "aria-label": string;
-};
+export type LineChartProps = Omit<ChartCanvasProps, "axis"> &
+  ChartCursorProps & {
+    timeZone: string;
+    /** The end of `timeRange` that is labelled "Now". */
+    nowEdge: "start" | "end";
+    "aria-label": string;
+  };
 
-// Memoized, because the parent renders again for each point that a drag passes.
-export const LineChart = memo(function LineChart(props: LineChartProps) {
-  const { timeZone, nowEdge, "aria-label": label, ...canvasProps } = props;
-  const { points, thresholds, timeRange } = canvasProps;
+export function LineChart(props: LineChartProps) {
+  const { points, thresholds, line, timeRange, timeZone, nowEdge, "aria-label": label } = props;
   const [startTime, endTime] = timeRange;
-  const axis = computeValueAxis([...points, ...thresholds].map(({ value }) => value));
+  const axis = useMemo(
+    () => computeValueAxis([...points, ...thresholds].map(({ value }) => value)),
+    [points, thresholds],
+  );
   const formatTick = (fraction: number) =>
     formatTime(startTime + (endTime - startTime) * fraction, timeZone);
 
@@ -37,8 +40,15 @@ export const LineChart = memo(function LineChart(props: LineChartProps) {
       </View>
       <View style={styles.plot}>
         <View style={styles.canvas}>
-          <ChartCanvas {...canvasProps} axis={axis} />
+          <ChartCanvas
+            points={points}
+            timeRange={timeRange}
+            axis={axis}
+            thresholds={thresholds}
+            line={line}
+          />
           <ThresholdLabels thresholds={thresholds} axis={axis} />
+          <ChartCursor {...props} axis={axis} />
         </View>
         <View style={styles.timeLabels}>
           <AxisLabel text={nowEdge === "start" ? "Now" : formatTick(0)} style={styles.startTime} />
@@ -49,7 +59,7 @@ export const LineChart = memo(function LineChart(props: LineChartProps) {
       </View>
     </View>
   );
-});
+}
 
 function AxisLabel({ text, style }: { text: string; style?: StyleProp<TextStyle> }) {
   return (

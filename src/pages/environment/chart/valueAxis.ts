@@ -16,7 +16,8 @@ export function computeValueAxis(values: number[]): ValueAxis {
   const unit =
     TICK_UNITS.find((size) => (highest - lowest) / size <= MAX_UNITS_PER_RANGE) ??
     LARGEST_TICK_UNIT;
-  const min = Math.floor(lowest / unit) * unit;
+  const isNearZero = lowest >= 0 && lowest < highest / 4;
+  const min = isNearZero ? 0 : Math.floor(lowest / unit) * unit;
   const step = Math.max(Math.ceil((highest - min) / 2 / unit), 1) * unit;
   return { min, middle: min + step, max: min + 2 * step };
 }
