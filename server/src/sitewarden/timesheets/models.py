@@ -1,12 +1,16 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Date, ForeignKey, Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sitewarden.database import Record
 from sitewarden.sites.models import Site
 from sitewarden.users.models import User
+
+# Equals `date`, for queries over all sites and users. The planner would misuse an index on the
+# plain column for one site's or user's entries on dates newer than the table's statistics.
+INDEXED_DATE = literal_column("(date + 0)", Date)
 
 
 class TimesheetEntry(Record):
@@ -20,7 +24,7 @@ class TimesheetEntry(Record):
         ),
         Index(None, "site_id", "date"),
         Index(None, "user_id", "date"),
-        Index(None, "date"),
+        Index("ix_timesheet_entries_date", INDEXED_DATE),
         Index(
             "ix_timesheet_entries_completed",
             "user_id",

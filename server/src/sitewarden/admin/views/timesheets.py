@@ -16,7 +16,7 @@ from sitewarden.admin.pickers import SITE_PICKER, USER_PICKER
 from sitewarden.admin.views.base import FormValues, UpsertView
 from sitewarden.admin.web import begin_transaction
 from sitewarden.sites.models import Site
-from sitewarden.timesheets.models import TimesheetEntry
+from sitewarden.timesheets.models import INDEXED_DATE, TimesheetEntry
 from sitewarden.timesheets.schemas import TimesheetItem
 from sitewarden.timesheets.service import delete_timesheet_entry, upsert_timesheets
 
@@ -70,18 +70,24 @@ class TimesheetView(UpsertView, model=TimesheetEntry):
         "clock_out": format_clock_time,
         "break_minutes": lambda entry, _: f"{entry.break_minutes} min",
     }
-    column_default_sort = [("date", True), ("clock_in", True)]
+    column_default_sort = ("clock_in", True)
     search_label = "Exact entry ID"
     column_filters = [
         build_reference_filter("User", TimesheetEntry.user_id, USER_PICKER),
         build_site_filter(TimesheetEntry.site_id),
-        build_date_filter(TimesheetEntry.date),
+        build_date_filter(INDEXED_DATE),
     ]
 
     form = TimesheetForm
     edit_template = "timesheet_form.html"
     item_schema = TimesheetItem
     upsert_items = upsert_timesheets
+
+    def list_query(self, request: Request) -> Select[Any]:
+        # Sorts first by the expression that the applicable index holds.
+        is_scoped = request.query_params.get("user") or request.query_params.get("site")
+        sort_date = TimesheetEntry.date if is_scoped else INDEXED_DATE
+        return super().list_query(request).order_by(sort_date.desc())
 
     def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
         return stmt.where(TimesheetEntry.external_id == term.strip())

@@ -42,4 +42,4 @@ def upgrade() -> None:
         ["administrator_id"],
         unique=False,
     )
-    op.create_index(op.f("ix_timesheet_entries_date"), "timesheet_entries", ["date"], unique=False)
+    op.create_index("ix_timesheet_entries_date", "timesheet_entries", [sa.text("(date + 0)")])
