@@ -134,7 +134,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
   gap: 16px;
 }
 
@@ -162,7 +162,12 @@
     overflow-x: auto;
   }
 
-  .account {
-    flex-wrap: wrap;
+  .menu-item {
+    gap: 8px;
+    padding: 0 12px;
+  }
+
+  .account p {
+    display: none;
   }
 }

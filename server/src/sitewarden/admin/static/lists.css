@@ -12,8 +12,8 @@
 }
 
 .filters .field {
-  flex: 1 1 150px;
-  max-width: 280px;
+  flex: 1 1 130px;
+  max-width: 300px;
 }
 
 .filters .field.search {
@@ -24,6 +24,10 @@
 .table-scroller {
   overflow-x: auto;
   border-bottom: 1px solid var(--border);
+}
+
+.table-scroller:first-child {
+  padding-top: 10px;
 }
 
 table {

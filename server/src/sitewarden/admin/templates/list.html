@@ -43,7 +43,7 @@
 
 {% block content %}
   <section class="card list">
-    {% if pagination.rows or active_filters %}
+    {% if model_view.get_filters() and (pagination.rows or active_filters) %}
       <form class="filters" role="search">
         {% if model_view.search_label %}
           <div class="field search">
