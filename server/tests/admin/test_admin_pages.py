@@ -3,14 +3,17 @@ from datetime import date
 import pytest
 from sqlalchemy import select
 
+from dev.ports import LOOPBACK_HOST, find_free_port
 from sitewarden.admin.views.sites import SiteView
 from sitewarden.alerts.models import AlertState
 from sitewarden.api_keys.models import ApiKeyScope
 from sitewarden.api_keys.service import create_api_key
 from sitewarden.diary.models import DiaryEntry
+from sitewarden.main import create_app
 from sitewarden.sensors.models import Metric, Sensor
 from sitewarden.timesheets.models import TimesheetEntry
 from sitewarden.users.models import Role
+from tests.support.admin import create_browser, sign_in
 from tests.support.devices import create_device
 from tests.support.factories import create_alert, create_site, create_user, save_record
 from tests.support.timesheets import create_entry
@@ -77,6 +80,17 @@ async def test_invalid_address_gets_error_page(admin_browser, path, expected_sta
 
     assert response.status_code == expected_status
     assert "Go to overview" in response.text
+
+
+async def test_unreachable_database_gets_error_page(settings):
+    database_url = f"postgresql://{LOOPBACK_HOST}:{find_free_port()}/sitewarden"
+    app = create_app(settings.model_copy(update={"database_url": database_url}))
+
+    async with create_browser(app) as browser:
+        response = await sign_in(browser)
+
+    assert response.status_code == 503
+    assert "The database isn’t answering" in response.text
 
 
 @pytest.mark.parametrize(
