@@ -4,5 +4,6 @@ import { pressControl } from "./renderApp";
 export async function signOut(): Promise<void> {
   await pressControl("Profile", "tab");
   await pressControl("Sign out");
+  await pressControl(/^Sign out (now|anyway)$/);
   await screen.findByLabelText("Work email");
 }

@@ -1,73 +1,59 @@
-import { Linking, StyleSheet } from "react-native";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
+import { randomUUID } from "expo-crypto";
 import { Card } from "../../components/Card";
-import { Row } from "../../components/Row";
+import { PhotoSourceButtons } from "../../components/PhotoSourceButtons";
 import { SectionTitle } from "../../components/SectionTitle";
-import type { StoredPhoto, StoredPost } from "../../services/postQueue/postStorage";
+import type { LocalFile } from "../../domain/dependencies/FileStorage";
+import { useDependencies } from "../../hooks/useDependencies";
+import {
+  getPostFilePath,
+  type StoredPhoto,
+  type StoredPost,
+} from "../../services/postQueue/postStorage";
 import { DraftPhotoGrid } from "./DraftPhotoGrid";
 import { listPhotoSources } from "./photoSources";
-import { MAX_PHOTO_COUNT, type PhotoImport } from "./usePhotoImport";
 
-const SOURCE_BUTTONS = [
-  { source: "camera", label: "Take photo", icon: "Camera" },
-  { source: "gallery", label: "Gallery", icon: "Gallery" },
-] as const;
+const MAX_PHOTO_COUNT = 6;
 
 type Props = {
   draft: StoredPost;
-  photoImport: PhotoImport;
-  onChange: (photos: StoredPhoto[]) => void;
+  /** Takes a function, because the draft can change while photos are being prepared. */
+  onChange: (updatePhotos: (photos: StoredPhoto[]) => StoredPhoto[]) => void;
+  onBusyChange: (isBusy: boolean) => void;
 };
 
-export function DraftPhotosField({ draft, photoImport, onChange }: Props) {
-  const { photos } = draft;
-  const { activeSource, error, importPhotos } = photoImport;
+export function DraftPhotosField({ draft, onChange, onBusyChange }: Props) {
+  const { files } = useDependencies();
+  const photoCount = draft.photos.length;
+
+  // A picked photo is in the cache directory, which the system may empty.
+  async function copyPhoto({ uri }: LocalFile): Promise<StoredPhoto> {
+    const fileName = `${randomUUID()}.jpg`;
+    await files.copyFile(uri, getPostFilePath(draft, fileName));
+    return { fileName, uploadedPath: null };
+  }
+
+  async function addPhotos(pickedPhotos: LocalFile[]): Promise<void> {
+    const newPhotos = await Promise.all(pickedPhotos.map(copyPhoto));
+    onChange((photos) => [...photos, ...newPhotos]);
+  }
+
+  function removePhoto(removedIndex: number): void {
+    onChange((photos) => photos.filter((_, index) => index !== removedIndex));
+  }
 
   return (
     <>
-      <SectionTitle title="Photos" trailingText={`${photos.length} of ${MAX_PHOTO_COUNT}`} />
+      <SectionTitle title="Photos" trailingText={`${photoCount} of ${MAX_PHOTO_COUNT}`} />
       <Card>
-        {photos.length > 0 && (
-          <DraftPhotoGrid
-            photos={listPhotoSources(draft)}
-            onRemove={(removedIndex) =>
-              onChange(photos.filter((_, index) => index !== removedIndex))
-            }
-          />
+        {photoCount > 0 && (
+          <DraftPhotoGrid photos={listPhotoSources(draft)} onRemove={removePhoto} />
         )}
-        {error === "cameraDenied" && (
-          <Banner
-            tone="warning"
-            message="Camera permission is needed. You can still pick from the gallery."
-            action={{ label: "Open Settings", onPress: () => void Linking.openSettings() }}
-          />
-        )}
-        {error === "importFailed" && (
-          <Banner
-            tone="critical"
-            message="Couldn’t add the photo. Check that your phone has free storage."
-          />
-        )}
-        <Row>
-          {SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
-            <Button
-              key={source}
-              {...buttonProps}
-              variant="tinted"
-              isCompact
-              isBusy={activeSource === source}
-              isDisabled={activeSource !== null || photos.length >= MAX_PHOTO_COUNT}
-              onPress={() => void importPhotos(source)}
-              style={styles.button}
-            />
-          ))}
-        </Row>
+        <PhotoSourceButtons
+          maxCount={MAX_PHOTO_COUNT - photoCount}
+          onPick={addPhotos}
+          onBusyChange={onBusyChange}
+        />
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: 135 },
-});

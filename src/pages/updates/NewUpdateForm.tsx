@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { Banner } from "../../components/Banner";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
@@ -16,7 +16,6 @@ import { formatCharacterCount } from "../../utils/text";
 import { CATEGORIES, CATEGORY_VALUES } from "./categories";
 import { DraftPhotosField } from "./DraftPhotosField";
 import { hasDraftContent, MAX_TEXT_LENGTH, useDraftForm, type DraftSite } from "./useDraftForm";
-import { usePhotoImport } from "./usePhotoImport";
 
 type Props = { header: ReactNode; site: DraftSite };
 
@@ -24,10 +23,15 @@ export function NewUpdateForm({ header, site }: Props) {
   const { form, hasStorageError, isPosted, isResumed, discardDraft } = useDraftForm(site);
   const draft = form.values;
   const formExit = useFormExit({ hasChanges: hasDraftContent(draft), isSaved: isPosted });
-  const photoImport = usePhotoImport(draft, (photos) =>
-    form.setValues((values) => ({ ...values, photos: [...values.photos, ...photos] })),
-  );
+  const textInputRef = useRef<TextInput>(null);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const textError = form.touched.text || draft.text.trim() ? form.errors.text : undefined;
+
+  function submitDraft(): void {
+    // Focusing scrolls the field and its error into view.
+    if (form.errors.text) textInputRef.current?.focus();
+    void form.submitForm();
+  }
 
   function discardAndExit(): void {
     discardDraft();
@@ -49,8 +53,8 @@ export function NewUpdateForm({ header, site }: Props) {
             label="Post update"
             icon="Send2"
             isBusy={form.isSubmitting || isPosted}
-            isDisabled={photoImport.activeSource !== null}
-            onPress={form.submitForm}
+            isDisabled={isAddingPhotos}
+            onPress={submitDraft}
           />
         </>
       }
@@ -73,6 +77,7 @@ export function NewUpdateForm({ header, site }: Props) {
           trailingText={formatCharacterCount(draft.text, MAX_TEXT_LENGTH)}
         />
         <TextField
+          ref={textInputRef}
           label="What’s happening?"
           isLabelHidden
           placeholder="Say what you see and where it is"
@@ -83,8 +88,10 @@ export function NewUpdateForm({ header, site }: Props) {
         />
         <DraftPhotosField
           draft={draft}
-          photoImport={photoImport}
-          onChange={(photos) => void form.setFieldValue("photos", photos)}
+          onBusyChange={setIsAddingPhotos}
+          onChange={(updatePhotos) =>
+            void form.setValues((values) => ({ ...values, photos: updatePhotos(values.photos) }))
+          }
         />
         <View style={styles.note}>
           <Icon name="CloudConnection" size={18} color="textSecondary" />

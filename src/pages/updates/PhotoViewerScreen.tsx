@@ -20,6 +20,7 @@ export function PhotoViewerScreen({ route }: Props) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const pagerRef = useRef<FlatList<PhotoSource>>(null);
+  const [height, setHeight] = useState(0);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomedByIndex, setIsZoomedByIndex] = useState<Record<number, boolean>>({});
 
@@ -40,6 +41,7 @@ export function PhotoViewerScreen({ route }: Props) {
         <FlatList
           ref={pagerRef}
           data={photos}
+          onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
           horizontal
           pagingEnabled
           scrollEnabled={!isZoomedByIndex[currentIndex]}
@@ -50,7 +52,7 @@ export function PhotoViewerScreen({ route }: Props) {
             setCurrentIndex(Math.round(event.nativeEvent.contentOffset.x / width))
           }
           renderItem={({ item: source, index }) => (
-            <View accessible role="img" aria-label={`Photo ${index + 1}`} style={{ width }}>
+            <View accessible role="img" aria-label={`Photo ${index + 1}`} style={{ width, height }}>
               <ZoomableView
                 onZoomChange={(isZoomed) =>
                   setIsZoomedByIndex((previous) => ({ ...previous, [index]: isZoomed }))

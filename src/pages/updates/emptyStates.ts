@@ -7,5 +7,5 @@ export const NO_UPDATES_STATE = {
 export const NO_COMMENTS_STATE = {
   icon: "MessageText",
   title: "No comments yet",
-  message: "Ask a question or add what you know.",
+  message: "Ask a question or add a detail.",
 } as const;

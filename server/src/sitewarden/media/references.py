@@ -5,7 +5,7 @@ The uploader may always read a file. A file that no listed column references get
 
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, bindparam, exists, or_, true
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sitewarden.access.table import ACCESS_TABLE, Permission
@@ -44,8 +44,8 @@ MEDIA_REFERENCES = [
     ),
 ]
 
-IS_UNREFERENCED = ~or_(
-    *(exists().where(column == MediaFile.path) for column, _ in MEDIA_REFERENCES)
+IS_UNREFERENCED = and_(
+    *(~exists().where(column == MediaFile.path) for column, _ in MEDIA_REFERENCES)
 )
 IS_READABLE = or_(
     MediaFile.uploader_id == CALLER_ID,

@@ -1,14 +1,18 @@
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from http import HTTPStatus
-from typing import Any
+from typing import Any, BinaryIO
 
+import structlog
 from fastapi import APIRouter, HTTPException, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
 
 from sitewarden.auth.dependencies import CurrentCaller
 from sitewarden.dependencies import AppSettings, DatabaseSession
-from sitewarden.errors import FieldError, InvalidFieldsError
+from sitewarden.errors import DomainError, FieldError, InvalidFieldsError
 from sitewarden.media import queries, service
 from sitewarden.media.schemas import MediaSize, UploadResponse
 from sitewarden.media.storage import get_file_location
@@ -31,7 +35,13 @@ DOWNLOAD_RESPONSE: dict[str, Any] = {
 # The app keeps its own image cache, which sign-out clears; a phone's HTTP cache would outlive it.
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
+logger = structlog.get_logger()
 router = APIRouter(tags=["media"])
+
+
+class InsufficientStorageError(DomainError):
+    status = HTTPStatus.INSUFFICIENT_STORAGE
+    code = "insufficient_storage"
 
 
 # An `UploadFile` parameter would make FastAPI read the whole body before authentication.
@@ -46,15 +56,17 @@ async def create_media(
 ) -> UploadResponse:
     # Returns the connection that authenticated the caller to the pool while the body arrives.
     await session.commit()
-    async with request.form(max_files=1) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise InvalidFieldsError([FieldError(None, "file", "Input should be a file")])
-        if file.size and file.size > MAX_UPLOAD_BYTES:
-            message = f"file has {file.size:,} bytes; the limit is {MAX_UPLOAD_BYTES:,}."
-            raise HTTPException(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, message)
-        async with request.app.state.session_factory.begin() as upload_session:
-            media_file = await service.store_media(upload_session, settings, caller.id, file.file)
+    try:
+        async with (
+            _receive_file(request) as source,
+            request.app.state.session_factory.begin() as upload_session,
+        ):
+            media_file = await service.store_media(upload_session, settings, caller.id, source)
+    except ClientDisconnect as error:
+        raise DomainError("The client disconnected before the end of the body.") from error
+    except OSError as error:
+        logger.error("media_write_failed", reason=str(error))
+        raise InsufficientStorageError(f"Writing the file failed: {error.strerror}.") from error
     return UploadResponse(path=media_file.path)
 
 
@@ -81,3 +93,16 @@ async def get_media(
         headers=DOWNLOAD_HEADERS,
         stat_result=stat_result,
     )
+
+
+@asynccontextmanager
+async def _receive_file(request: Request) -> AsyncIterator[BinaryIO]:
+    """Yields the form's `file` field, spooled to a temporary file."""
+    async with request.form(max_files=1) as form:
+        file = form.get("file")
+        if not isinstance(file, UploadFile):
+            raise InvalidFieldsError([FieldError(None, "file", "Input should be a file")])
+        if file.size and file.size > MAX_UPLOAD_BYTES:
+            message = f"file has {file.size:,} bytes; the limit is {MAX_UPLOAD_BYTES:,}."
+            raise HTTPException(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, message)
+        yield file.file

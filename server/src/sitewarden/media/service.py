@@ -3,24 +3,20 @@
 import asyncio
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from http import HTTPStatus
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-import structlog
 from sqlalchemy import delete, event, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.config import Settings
 from sitewarden.database import match_any
-from sitewarden.errors import DomainError, InvalidInputError
+from sitewarden.errors import InvalidInputError
 from sitewarden.media.conversion import convert_file
 from sitewarden.media.models import MediaFile
 from sitewarden.media.references import IS_UNREFERENCED
 from sitewarden.media.schemas import MediaSize
 from sitewarden.media.storage import remove_files, write_files
-
-logger = structlog.get_logger()
 
 # A decoded image takes up to 400 MB, so further conversions wait for a free thread.
 conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media-conversion")
@@ -32,11 +28,6 @@ class MediaNotFoundError(InvalidInputError):
 
 class MediaNotImageError(InvalidInputError):
     code = "media_not_image"
-
-
-class InsufficientStorageError(DomainError):
-    status = HTTPStatus.INSUFFICIENT_STORAGE
-    code = "insufficient_storage"
 
 
 async def store_media(
@@ -52,14 +43,9 @@ async def store_media(
     )
     session.add(media_file)
     await session.flush()
-    try:
-        await asyncio.to_thread(
-            write_files, settings.media_directory, media_file.path, converted_file.contents
-        )
-    except OSError as error:
-        logger.error("media_write_failed", reason=str(error))
-        message = f"Writing to MEDIA_DIRECTORY failed: {error.strerror}."
-        raise InsufficientStorageError(message) from error
+    await asyncio.to_thread(
+        write_files, settings.media_directory, media_file.path, converted_file.contents
+    )
     return media_file
 
 
