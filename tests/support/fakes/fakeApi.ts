@@ -41,7 +41,7 @@ function parseRequest({
   data,
   headers,
 }: InternalAxiosRequestConfig) {
-  const { pathname, searchParams } = new URL(url, baseURL);
+  const { pathname, searchParams } = new URL(baseURL + url);
   return {
     method: method.toUpperCase(),
     path: pathname,
