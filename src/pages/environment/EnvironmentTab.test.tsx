@@ -43,6 +43,7 @@ async function launchWithForecast(items) {
 /** Leaves timeouts and frames real, so that advancing the clock computes no animation. */
 function installFakeClock() {
   jest.useFakeTimers({
+    advanceTimers: true,
     doNotFake: [
       "setTimeout",
       "clearTimeout",
