@@ -11,12 +11,14 @@ import { browserDocumentPicker, createBrowserPhotoPicker } from "./fakes/browser
 import { browserSecureStorage } from "./fakes/browserSecureStorage";
 import { installMissingApis } from "./installMissingApis";
 import { LeafletMapView } from "./map/LeafletMapView";
+import { preventClippedViewScrolling } from "./preventClippedViewScrolling";
 import { connectPreviewControls } from "./previewControls";
 import { API_URL } from "./serverUrls";
 
 const deviceFakes = createDeviceFakes();
 window.previewControls = connectPreviewControls(deviceFakes);
 installMissingApis();
+preventClippedViewScrolling();
 
 async function loadDependencies(): Promise<AppDependencies> {
   return {

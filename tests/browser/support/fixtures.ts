@@ -12,6 +12,8 @@ const EXPECTED_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
   // Software rendering logs this for the charts' WebGL canvases.
   /GPU stall due to ReadPixels/,
+  // The bottom sheet's browser-only code logs this for every text input in a sheet.
+  /^could not find scrollable ref!$/,
 ];
 
 function isUnexpectedWarning(message: ConsoleMessage): boolean {

@@ -15,6 +15,8 @@ jest.mock("@gorhom/bottom-sheet/src/hooks/useAnimatedLayout", () => ({
       contentHeight: 400,
     }),
 }));
+// The test renderer assigns no native view tags, which the sheet uses to track its scroll view.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
