@@ -4,8 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
-from psycopg.errors import UndefinedTable
-from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.config import DatabaseSettings
@@ -31,7 +30,3 @@ def run_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> R
         raise SystemExit(str(error)) from None
     except OperationalError as error:
         raise SystemExit(f"The database at DATABASE_URL is unavailable: {error.orig}") from None
-    except ProgrammingError as error:
-        if isinstance(error.orig, UndefinedTable):
-            raise SystemExit("The database is not migrated. Run `sitewarden migrate`.") from None
-        raise
