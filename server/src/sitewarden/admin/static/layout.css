@@ -158,8 +158,7 @@
   }
 
   .menu {
-    flex-direction: row;
-    overflow-x: auto;
+    flex-flow: row wrap;
   }
 
   .menu-item {
