@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.seed.organization import SeedContext
+from dev.seed.organization import TEST_LOGINS, SeedContext
 from sitewarden.sites.models import Feature
 from sitewarden.timesheets.schemas import TimesheetItem
 from sitewarden.timesheets.service import upsert_timesheets
@@ -69,8 +69,9 @@ def _build_current_item(user: User, now: datetime, random: Random) -> TimesheetI
     site_id = MAIN_SITE_ID if MAIN_SITE_ID in site_ids else site_ids[0]
     is_day_shift = now.weekday() <= FRIDAY and 7 <= now.hour < 17
     is_site_staffed = is_day_shift or site_id == MAIN_SITE_ID
-    has_weekly_shift = (user.external_id, now.weekday()) in WEEKLY_SHIFTS
-    if not is_site_staffed or has_weekly_shift or random.random() > ATTENDANCE_RATE:
+    is_attending = user.email in TEST_LOGINS or random.random() < ATTENDANCE_RATE
+    has_overtime_shift = WEEKLY_SHIFTS.get((user.external_id, now.weekday())) is OVERTIME_SHIFT
+    if not is_site_staffed or not is_attending or has_overtime_shift:
         return None
 
     shift_start = now.replace(hour=7) if is_day_shift else now - timedelta(hours=2)

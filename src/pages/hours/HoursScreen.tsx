@@ -53,7 +53,7 @@ export function HoursScreen({ route }: StaticScreenProps<{ view?: HoursView } | 
       );
     }
     if (view === "statistics") return <StatisticsView site={site} period={period} />;
-    if (view === "crew") return <CrewView site={site} {...weekProps} />;
+    if (view === "crew") return <CrewView key={site.id} site={site} {...weekProps} />;
     return <MyHoursView sites={sites} {...weekProps} />;
   }
 

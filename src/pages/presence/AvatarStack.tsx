@@ -1,11 +1,11 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { UserSummary } from "../../api/generated";
 import { Text } from "../../components/Text";
 import { UserAvatar } from "../../components/UserAvatar";
 import { createStylesHook } from "../../theme/createStylesHook";
 import { RADII } from "../../theme/layout";
 
-const MAX_AVATAR_COUNT = 3;
+const NARROW_WINDOW_WIDTH = 350;
 const AVATAR_SIZE = 36;
 const OUTLINE_WIDTH = 2;
 
@@ -14,10 +14,11 @@ type Props = { users: UserSummary[] };
 /** Decorative: the adjacent chart states the count. */
 export function AvatarStack({ users }: Props) {
   const styles = useStyles();
-  const overflowCount = users.length - MAX_AVATAR_COUNT;
+  const maxAvatarCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 2 : 3;
+  const overflowCount = users.length - maxAvatarCount;
   return (
     <View aria-hidden style={styles.stack}>
-      {users.slice(0, MAX_AVATAR_COUNT).map((user) => (
+      {users.slice(0, maxAvatarCount).map((user) => (
         <View key={user.id} style={styles.outline}>
           <UserAvatar user={user} size={AVATAR_SIZE} />
         </View>

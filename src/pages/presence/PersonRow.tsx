@@ -14,7 +14,7 @@ export function PersonRow({ person, now, timezone }: Props) {
   const detailLines = [
     trade,
     clockedInAt && `Clocked in · ${formatRecentTime(clockedInAt, now, timezone)}`,
-    locatedAt && `Located here · ${formatAge(locatedAt, now)}`,
+    locatedAt && `Located · ${formatAge(locatedAt, now)}`,
   ];
   return (
     <ListRow
