@@ -16,7 +16,7 @@ from sitewarden.timesheets.service import upsert_timesheets
 from sitewarden.users.models import User
 
 HISTORY_DAY_COUNT = 35
-ATTENDANCE_RATE = 0.8
+ATTENDANCE_RATE = 0.65
 MIN_REST_DURATION = timedelta(hours=8)
 # This site has people clocked in at any hour; the other sites only during the day shift.
 MAIN_SITE_ID = "harbour-point"

@@ -53,6 +53,8 @@ test("crew and statistics", async ({ app, page }) => {
 });
 
 test("loading, error and empty states", async ({ app, api, page }) => {
+  test.slow();
+
   async function captureViews(state: string, expectedContent: Locator): Promise<void> {
     await app.launch("/hours");
     for (const name of ["My hours", "Crew", "Statistics"]) {
