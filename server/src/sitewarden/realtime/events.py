@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.schemas import ResponseModel
@@ -14,6 +14,8 @@ from sitewarden.schemas import ResponseModel
 CHANNEL = "sitewarden_events"
 # A notification holds at most 8,000 bytes, and an id takes 39.
 MAX_IDS_PER_NOTIFICATION = 200
+
+SEND_NOTIFICATION = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 class EventName(StrEnum):
@@ -53,4 +55,4 @@ async def publish_events(
     for start_index in range(0, len(record_ids), MAX_IDS_PER_NOTIFICATION):
         chunk = record_ids[start_index : start_index + MAX_IDS_PER_NOTIFICATION]
         notification = Notification(name=name, record_ids=chunk)
-        await session.execute(select(func.pg_notify(CHANNEL, notification.model_dump_json())))
+        await session.execute(SEND_NOTIFICATION, {"payload": notification.model_dump_json()})
