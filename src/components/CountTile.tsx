@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MIN_TOUCH_TARGET, RADII } from "../theme/layout";
+import { RADII } from "../theme/layout";
 import { SelectableSurface } from "./SelectableSurface";
 import { Text } from "./Text";
 
@@ -32,7 +32,7 @@ export function CountTile({ label, count, isSelected, onPress }: Props) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_TARGET,
+    minWidth: 60,
     minHeight: 56,
     paddingHorizontal: 6,
     paddingVertical: 2,

@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../theme/createStylesHook";
 import { RADII } from "../theme/layout";
+import { ThemeProvider, useTheme } from "../theme/ThemeProvider";
 import { IsInsideSheetContext } from "./IsInsideSheetContext";
 import { SheetScrim } from "./SheetScrim";
 
@@ -20,6 +21,7 @@ type Props = {
 /** Presents the library's modal on mount. On unmount, the library animates it out of its portal. */
 export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, children }: Props) {
   const styles = useStyles();
+  const { colorScheme } = useTheme();
   const { top } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -77,7 +79,10 @@ export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, childre
       handleIndicatorStyle={styles.handle}
       onDismiss={requestClose}
     >
-      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      {/* The portal is outside a screen's own ThemeProvider. */}
+      <ThemeProvider colorScheme={colorScheme}>
+        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      </ThemeProvider>
     </BottomSheetModal>
   );
 }
