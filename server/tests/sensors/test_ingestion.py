@@ -62,6 +62,12 @@ async def test_time_over_five_minutes_ahead_is_rejected(sensor, post_readings):
     assert result["rejected"] == [{"index": 1, "code": "future_time"}]
 
 
+async def test_time_with_large_offset_is_accepted(sensor, post_readings):
+    result = await post_readings([build_reading(sensor, 3) | {"at": "2025-05-01T12:00:00+23:00"}])
+
+    assert result == {"acceptedCount": 1, "rejected": []}
+
+
 async def test_reading_of_inactive_sensor_is_rejected(session, site, post_readings):
     sensor = await create_sensor(session, site, active=False)
 

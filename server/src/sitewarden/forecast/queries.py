@@ -2,7 +2,7 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Double, Integer, any_, bindparam, cast, func, select
+from sqlalchemy import REAL, Double, Integer, any_, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
@@ -16,13 +16,14 @@ MAX_SOURCE_DISTANCE_KM = 250
 # Long enough for sensors that have no power over a weekend.
 MAX_SOURCE_SILENCE = timedelta(days=3)
 # Bounds the cost of a forecast, however many sites are in range.
-MAX_SOURCES_PER_METRIC = 5
+MAX_SOURCES_PER_METRIC = 4
 
-LATITUDE = bindparam("lat", type_=Double)
-LONGITUDE = bindparam("lng", type_=Double)
+LATITUDE = func.radians(Site.lat)
+ORIGIN_LATITUDE = func.radians(bindparam("lat", type_=Double))
+LONGITUDE_DIFFERENCE = func.radians(Site.lng - bindparam("lng", type_=Double))
 # The cosine of the central angle, which falls as the distance grows.
-PROXIMITY = func.sind(Site.lat) * func.sind(LATITUDE) + (
-    func.cosd(Site.lat) * func.cosd(LATITUDE) * func.cosd(Site.lng - LONGITUDE)
+PROXIMITY = func.sin(LATITUDE) * func.sin(ORIGIN_LATITUDE) + (
+    func.cos(LATITUDE) * func.cos(ORIGIN_LATITUDE) * func.cos(LONGITUDE_DIFFERENCE)
 )
 DISTANCE_RANK = func.row_number().over(
     partition_by=Sensor.metric, order_by=(PROXIMITY.desc(), Sensor.id)
@@ -43,11 +44,12 @@ SELECT_NEAREST_SENSORS = select(RANKED_SENSORS).where(
 HOUR_INDEX = cast(
     func.date_part("epoch", ReadingBucket.start_at, type_=Double) / float(SECONDS_PER_HOUR), Integer
 )
+HOURLY_MEAN = cast(ReadingBucket.value_sum / cast(ReadingBucket.reading_count, Double), REAL)
 SELECT_HOURLY_MEANS = (
     select(
         ReadingBucket.sensor_id,
         func.array_agg(HOUR_INDEX),
-        func.array_agg(ReadingBucket.value_sum / cast(ReadingBucket.reading_count, Double)),
+        func.array_agg(HOURLY_MEAN),
     )
     .where(
         ReadingBucket.sensor_id == any_(SENSOR_IDS),

@@ -5,19 +5,22 @@ history nor on how often a sensor reports.
 """
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import NamedTuple
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
+    JSON,
     DateTime,
-    Double,
     Interval,
+    Text,
     Uuid,
     any_,
     bindparam,
     case,
+    cast,
     column,
     delete,
     func,
@@ -32,7 +35,8 @@ from sitewarden.sensors.models import ReadingBucket, SensorReading
 from sitewarden.sensors.schemas import SeriesPoint
 
 
-class Reading(NamedTuple):
+@dataclass(slots=True)
+class Reading:
     sensor_id: UUID
     at: datetime
     value: float
@@ -50,16 +54,15 @@ RESOLUTIONS = values(
     column("duration", Interval), column("retention", Interval), name="resolutions"
 ).data([(FIVE_MINUTES, timedelta(days=1)), (ONE_HOUR, timedelta(days=15))])
 
+# One JSON parameter is encoded natively, whereas psycopg encodes arrays element by element.
+RECEIVED_READINGS = (
+    func.json_to_recordset(cast(bindparam("readings_json", type_=Text), JSON))
+    .table_valued(*(column(item.name, item.type) for item in SensorReading.__table__.columns))
+    .render_derived(with_types=True)
+)
 NEW_READINGS = (
     insert(SensorReading)
-    .from_select(
-        ["sensor_id", "at", "value"],
-        select(
-            func.unnest(SENSOR_IDS),
-            func.unnest(bindparam("times", type_=ARRAY(DateTime(timezone=True)))),
-            func.unnest(bindparam("values", type_=ARRAY(Double))),
-        ),
-    )
+    .from_select(RECEIVED_READINGS.c.keys(), select(RECEIVED_READINGS))
     .on_conflict_do_nothing()
     .returning(SensorReading.__table__)
     .cte("new_readings")
@@ -113,12 +116,7 @@ SELECT_PEAKS = (
 
 async def store_readings(session: AsyncSession, readings: Sequence[Reading]) -> list[Reading]:
     """Returns the `readings` whose sensor and time were not stored before, oldest first."""
-    parameters = {
-        "sensor_ids": [reading.sensor_id for reading in readings],
-        "times": [reading.at for reading in readings],
-        "values": [reading.value for reading in readings],
-        "now": get_current_time(),
-    }
+    parameters = {"readings_json": to_json(readings).decode(), "now": get_current_time()}
     return [Reading(*row) for row in await session.execute(STORE_READINGS, parameters)]
 
 

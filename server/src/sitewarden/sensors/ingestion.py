@@ -1,7 +1,7 @@
 """Validates and stores batches of readings, and raises their alerts and live events."""
 
 from collections.abc import Mapping, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ARRAY, RowMapping, Text, any_, bindparam, select, true, update
@@ -95,7 +95,8 @@ def _validate_item(
         return RejectionCode.IMPOSSIBLE_VALUE
     if item.at > now + MAX_CLOCK_SKEW:
         return RejectionCode.FUTURE_TIME
-    return Reading(sensor["id"], item.at, item.value)
+    # PostgreSQL rejects an offset of 16 hours or more.
+    return Reading(sensor["id"], item.at.astimezone(UTC), item.value)
 
 
 async def _update_latest_readings(

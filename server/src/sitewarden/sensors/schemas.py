@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
@@ -74,7 +75,9 @@ class LatestReading(ResponseModel):
     level: ReadingLevel
 
 
-class SeriesPoint(ResponseModel):
+# A response holds thousands of points, and a dataclass is far cheaper to build than a model.
+@dataclass(slots=True)
+class SeriesPoint:
     at: datetime
     value: float
 
