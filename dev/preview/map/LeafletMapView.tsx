@@ -25,16 +25,25 @@ export function LeafletMapView({
 }: MapViewProps) {
   const { colorScheme, colors } = useTheme();
   const [map, setMap] = useState<LeafletMap | null>(null);
+  const [initialCamera] = useState(targetCamera);
   const [archive, setArchive] = useState<Unzipped | null>(null);
   const reportCamera = useEffectEvent(onCameraChange);
   const reportPress = useEffectEvent(onPress);
   const reportTileError = useEffectEvent(onTileError);
 
-  const attachMap = useCallback((container: HTMLDivElement) => {
-    const createdMap = new LeafletMap(container, MAP_OPTIONS);
-    setMap(createdMap);
-    return () => void createdMap.remove();
-  }, []);
+  const attachMap = useCallback(
+    (container: HTMLDivElement) => {
+      const createdMap = new LeafletMap(container, { ...MAP_OPTIONS, ...initialCamera });
+      const resizeObserver = new ResizeObserver(() => createdMap.invalidateSize());
+      resizeObserver.observe(container);
+      setMap(createdMap);
+      return () => {
+        resizeObserver.disconnect();
+        createdMap.remove();
+      };
+    },
+    [initialCamera],
+  );
 
   useEffect(() => {
     map?.on("click", () => reportPress());
@@ -42,8 +51,14 @@ export function LeafletMapView({
   }, [map]);
 
   useEffect(() => {
-    const options = { animate: animationDurationMs > 0, duration: animationDurationMs / 1000 };
-    map?.setView(targetCamera.center, targetCamera.zoom, options);
+    // flyTo divides by the size of the map, which is 0 in a hidden tab.
+    const isVisible = Boolean(map?.getSize().x);
+    const options = {
+      animate: isVisible && animationDurationMs > 0,
+      duration: animationDurationMs / 1000,
+    };
+    // Unlike setView, flyTo interrupts a running animation.
+    map?.flyTo(targetCamera.center, targetCamera.zoom, options);
   }, [map, targetCamera, animationDurationMs]);
 
   useEffect(() => {

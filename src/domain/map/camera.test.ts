@@ -1,5 +1,5 @@
 import { fitCamera, getZoomCorrection } from "./camera";
-import { projectPosition } from "./projection";
+import { getCameraBounds, projectPosition } from "./projection";
 
 // Operators regenerate the manifest, so the tests supply their own.
 jest.mock("../../../assets/tiles.json", () => ({
@@ -29,6 +29,12 @@ test("fits positions between the top and bottom padding", () => {
 
 test("shows a single position at maxZoom", () => {
   expect(fitCamera([HELSINKI], SIZE, PADDING, 17).zoom).toBe(17);
+});
+
+test("shifts the view away from the edge of the street tiles", () => {
+  const camera = fitCamera([{ lat: 60.17, lng: 24.999 }], SIZE, PADDING, 17);
+
+  expect(getCameraBounds(camera, SIZE).east).toBeCloseTo(25, 6);
 });
 
 test("shows a position outside the street tiles on the world map", () => {

@@ -4,12 +4,17 @@ import type { Bounds } from "./projection";
 
 const STREET_ZOOM = 14;
 
-/** Returns the highest zoom at which the bundled tiles show any part of `bounds`. */
-export function getMaxTileZoom({ west, south, east, north }: Bounds): number {
+type CoveredArea = Bounds & { zoom: number };
+
+/** Returns the areas, of every zoom level, in which the bundled tiles show part of `bounds`. */
+export function findCoveredAreas({ west, south, east, north }: Bounds): CoveredArea[] {
   return tileManifest.coverage
     .filter((area) => area.west <= east && area.east >= west)
-    .filter((area) => area.south <= north && area.north >= south)
-    .reduce((maxZoom, area) => Math.max(maxZoom, area.zoom), 0);
+    .filter((area) => area.south <= north && area.north >= south);
+}
+
+export function getMaxTileZoom(bounds: Bounds): number {
+  return Math.max(0, ...findCoveredAreas(bounds).map((area) => area.zoom));
 }
 
 /** Returns a position at which the bundled tiles show streets. */

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
@@ -6,6 +6,8 @@ import { createStylesHook } from "../../theme/createStylesHook";
 import { getTabBarBottomOffset, SPACING, TAB_BAR } from "../../theme/layout";
 
 const BUTTON_SIZE = 56;
+/** With less map above the site sheet, the footer would cover the search bar or the pin. */
+const MIN_MAP_HEIGHT = 270;
 
 type Props = {
   /** 0 while no site sheet is open. */
@@ -25,6 +27,9 @@ export function MapFooter({
 }: Props) {
   const styles = useStyles();
   const tabBarTop = getTabBarBottomOffset(useSafeAreaInsets().bottom) + TAB_BAR.height;
+  const { height } = useWindowDimensions();
+  if (height - sheetHeight < MIN_MAP_HEIGHT) return null;
+
   return (
     <View style={[styles.footer, { bottom: Math.max(tabBarTop, sheetHeight) }]}>
       <View style={styles.buttons}>

@@ -30,6 +30,13 @@ async function pressMarker(name) {
   await userEvent.press(await screen.findByRole("button", { name }));
 }
 
+async function panToEquator() {
+  const region = { latitude: 0, longitude: 0, latitudeDelta: 20, longitudeDelta: 10 };
+  await fireEventAsync(screen.getByTestId("map"), "regionChangeComplete", {
+    nativeEvent: { region },
+  });
+}
+
 function getLabels(elements) {
   return elements.map(({ props }) => props["aria-label"] ?? props.accessibilityLabel);
 }
@@ -82,12 +89,19 @@ describe("pins", () => {
     expect(await findListedNames()).toEqual(["Töölö Tower", "Annex"]);
   });
 
+  test("keeps the user's view when a site is added", async () => {
+    const app = await launchMap([QUAY]);
+    await panToEquator();
+
+    await publishSites(app, [QUAY, TOWER]);
+
+    await screen.findByText("Search your 2 sites");
+    expect(getPinLabels()).toEqual([]);
+  });
+
   test("returns to the sites after a pan away from them", async () => {
     await launchMap([QUAY, TOWER]);
-    const region = { latitude: 0, longitude: 0, latitudeDelta: 20, longitudeDelta: 10 };
-    await fireEventAsync(screen.getByTestId("map"), "regionChangeComplete", {
-      nativeEvent: { region },
-    });
+    await panToEquator();
     expect(getPinLabels()).toEqual([]);
 
     await pressControl("Show all sites");

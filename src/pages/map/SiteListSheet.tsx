@@ -1,4 +1,9 @@
+import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
+import { useRef } from "react";
+import type { TextInput } from "react-native";
+import { useAnimatedReaction } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import type { SiteResponse } from "../../api/generated";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Divider } from "../../components/Divider";
@@ -10,6 +15,9 @@ import { StateMessage } from "../../components/StateMessage";
 import { createNoMatchState, NO_SITES_STATE } from "./emptyStates";
 import { SiteRow } from "./SiteRow";
 import { useSiteSearch } from "./useSiteSearch";
+
+/** The animated index runs from -1 (closed) to 0 (open). */
+const OPEN_SHEET_INDEX = -0.5;
 
 export type SiteListOptions = {
   isSearchFocused?: boolean;
@@ -29,11 +37,23 @@ function RowDivider() {
 /** Holds the search text inside the sheet's portal, where it reaches the input without a delay. */
 function SiteListContent({ query, siteIds, isSearchFocused, onSelectSite }: ContentProps) {
   const { searchText, setSearchText, matchingSites } = useSiteSearch(query.data);
+  const inputRef = useRef<TextInput>(null);
+  const { animatedIndex } = useBottomSheet();
+
+  // autoFocus would focus the input while it is still below the screen.
+  const focusInput = () => inputRef.current?.focus();
+  useAnimatedReaction(
+    () => animatedIndex.get() > OPEN_SHEET_INDEX,
+    (isOpen, wasOpen) => {
+      if (isSearchFocused && isOpen && !wasOpen) scheduleOnRN(focusInput);
+    },
+  );
+
   return (
     <>
       <SearchField
         placeholder="Search by site name"
-        autoFocus={isSearchFocused}
+        ref={inputRef}
         value={searchText}
         onChangeText={setSearchText}
       />

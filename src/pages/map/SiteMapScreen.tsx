@@ -14,6 +14,9 @@ import { SiteSheet } from "./SiteSheet";
 import { useMapCamera } from "./useMapCamera";
 import { useOwnPosition } from "./useOwnPosition";
 
+/** The camera starts to move before the site sheet is measured. */
+const ESTIMATED_SHEET_HEIGHT = 360;
+
 type Props = { MapView: ComponentType<MapViewProps> };
 
 export function SiteMapScreen({ MapView }: Props) {
@@ -21,7 +24,7 @@ export function SiteMapScreen({ MapView }: Props) {
   const { data: siteLocations = [] } = useSiteLocationsQuery();
   const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);
   const [listOptions, setListOptions] = useState<SiteListOptions | null>(null);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
   const camera = useMapCamera(siteLocations);
   const ownPosition = useOwnPosition((position) => {
     setSelectedSiteId(null);
@@ -34,7 +37,12 @@ export function SiteMapScreen({ MapView }: Props) {
     setListOptions(null);
     setSelectedSiteId(site.id);
     ownPosition.dismissError();
-    camera.showSiteAboveSheet(site);
+    camera.showSiteAboveSheet(site, sheetHeight);
+  }
+
+  function handleSheetHeightChange(height: number) {
+    setSheetHeight(height);
+    if (selectedSite && height > sheetHeight) camera.showSiteAboveSheet(selectedSite, height);
   }
 
   function clearSelection() {
@@ -68,6 +76,7 @@ export function SiteMapScreen({ MapView }: Props) {
         query={sitesQuery}
         hasStatusStrip={!selectedSite}
         positionError={ownPosition.error}
+        onHeaderHeightChange={camera.setHeaderHeight}
         onOpenList={openList}
       />
       <MapFooter
@@ -80,7 +89,7 @@ export function SiteMapScreen({ MapView }: Props) {
         <SiteSheet
           site={selectedSite}
           updatedAt={sitesQuery.dataUpdatedAt}
-          onHeightChange={setSheetHeight}
+          onHeightChange={handleSheetHeightChange}
           onClose={clearSelection}
         />
       )}

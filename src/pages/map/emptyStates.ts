@@ -1,7 +1,7 @@
 export const NO_SITES_STATE = {
   icon: "Map1",
   title: "No worksites assigned",
-  message: "Ask your administrator to add you to a site.",
+  message: "Your sites appear here once your administrator assigns them.",
 } as const;
 
 export function createNoMatchState(onClearSearch: () => void) {

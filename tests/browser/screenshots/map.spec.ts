@@ -44,6 +44,14 @@ test("site list", async ({ app, page }) => {
   await app.captureState("map/site-list-no-match");
 });
 
+test("map opened after a deep link", async ({ app, page }) => {
+  await app.signIn("worker");
+  await app.launch("/alerts");
+  await page.getByRole("tab", { name: "Map" }).click();
+  await expect(page.getByTestId("site-pin")).toHaveCount(2);
+  await app.captureState("map/pins-worker");
+});
+
 test("own position", async ({ app, page }) => {
   await app.signIn("worker");
   await app.updateDevice({ locationPermission: "blocked" });
