@@ -22,9 +22,9 @@ const GESTURE_OVERZOOM = 2;
 const ZOOM_TOLERANCE = 0.25;
 const CENTER_TOLERANCE = 24;
 
-/** An empty range leaves `value` unchanged. */
+/** Returns the midpoint of the limits if `minimum` exceeds `maximum`. */
 function clampValue(value: number, minimum: number, maximum: number): number {
-  return minimum > maximum ? value : Math.min(maximum, Math.max(minimum, value));
+  return minimum > maximum ? (minimum + maximum) / 2 : Math.min(maximum, Math.max(minimum, value));
 }
 
 /** Shifts the centre `x` of a view so that the tiles around `target` fill its width, if they can. */
@@ -33,6 +33,7 @@ function shiftIntoCoverage(x: number, halfWidth: number, target: Bounds, zoom: n
     .filter((area) => area.zoom === Math.floor(zoom))
     .flatMap((area) => [area.west, area.east])
     .map((lng) => projectPosition({ lat: 0, lng }, 0).x);
+  if (edges.length === 0) return x;
   return clampValue(x, Math.min(...edges) + halfWidth, Math.max(...edges) - halfWidth);
 }
 
