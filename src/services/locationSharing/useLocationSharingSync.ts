@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useDependencies } from "../../hooks/useDependencies";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import {
@@ -6,6 +7,7 @@ import {
 } from "../../redux/locationPermissionSlice";
 import { setLocationOptOutPending } from "../../redux/preferencesThunks";
 import { useAppDispatch } from "../../redux/store";
+import { useCurrentUser } from "../CurrentUserProvider";
 import { useUpdateProfileMutation } from "../profileService";
 import { useForegroundTask } from "./useForegroundTask";
 import { useLocationSharing } from "./useLocationSharing";
@@ -16,7 +18,8 @@ export function useLocationSharingSync(onPermissionRevoked: () => void): void {
   const dispatch = useAppDispatch();
   const { location } = useDependencies();
   const isOnline = useIsOnline();
-  const profileMutation = useUpdateProfileMutation();
+  const user = useCurrentUser();
+  const optOutMutation = useUpdateProfileMutation();
   const { isSharing, isOptOutPending, isPermissionDenied, disableSharing } = useLocationSharing();
 
   async function checkPermission(): Promise<void> {
@@ -29,12 +32,15 @@ export function useLocationSharingSync(onPermissionRevoked: () => void): void {
     }
   }
 
-  async function sendOptOut(): Promise<void> {
-    const profile = await profileMutation.mutateAsync({ shareLocation: false });
-    await dispatch(setLocationOptOutPending(profile.id, false));
-  }
+  // The new profile renders after the request resolves; clearing earlier would resume sharing.
+  const isOptOutConfirmed = isOptOutPending && optOutMutation.isSuccess && !user.shareLocation;
+  useEffect(() => {
+    if (isOptOutConfirmed) dispatch(setLocationOptOutPending(user.id, false)).catch(console.warn);
+  }, [dispatch, isOptOutConfirmed, user.id]);
 
   useForegroundTask(isSharing || isPermissionDenied, checkPermission);
-  useForegroundTask(isOptOutPending && isOnline, sendOptOut);
+  useForegroundTask(isOptOutPending && isOnline, () =>
+    optOutMutation.mutateAsync({ shareLocation: false }),
+  );
   usePositionSender(isSharing && isOnline);
 }
