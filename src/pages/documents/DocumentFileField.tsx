@@ -41,7 +41,7 @@ export function DocumentFileField({ value: file, error, onChange }: Props) {
   if (!file) {
     return (
       <FormField label="File" error={error}>
-        <View style={[surfaceStyle, styles.emptyFrame]}>
+        <View style={surfaceStyle}>
           <ListRow
             aria-label="Choose a file"
             leading={<IconContainer icon="DocumentUpload" />}
@@ -87,7 +87,6 @@ export function DocumentFileField({ value: file, error, onChange }: Props) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  emptyFrame: { borderStyle: "dashed" },
   fileRow: {
     minHeight: 64,
     flexDirection: "row",

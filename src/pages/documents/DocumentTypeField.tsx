@@ -1,5 +1,4 @@
 import type { DocumentType } from "../../api/generated";
-import { FormField } from "../../components/FormField";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Row";
 import { DOCUMENT_TYPES } from "./documentLabels";
@@ -10,17 +9,15 @@ type Props = { value: DocumentType; onChange: (docType: DocumentType) => void };
 
 export function DocumentTypeField({ value, onChange }: Props) {
   return (
-    <FormField label="Type">
-      <Row role="radiogroup" aria-label="Type">
-        {TYPE_ORDER.map((docType) => (
-          <IconTile
-            key={docType}
-            {...DOCUMENT_TYPES[docType]}
-            isSelected={docType === value}
-            onPress={() => onChange(docType)}
-          />
-        ))}
-      </Row>
-    </FormField>
+    <Row role="radiogroup" aria-label="Type" gap={5}>
+      {TYPE_ORDER.map((docType) => (
+        <IconTile
+          key={docType}
+          {...DOCUMENT_TYPES[docType]}
+          isSelected={docType === value}
+          onPress={() => onChange(docType)}
+        />
+      ))}
+    </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { FormExitGuard } from "../../components/FormExitGuard";
@@ -10,6 +10,7 @@ import { ScreenScrollView } from "../../components/ScreenScrollView";
 import { TextField } from "../../components/TextField";
 import { reportFailure, reportSuccess } from "../../feedback/actionFeedback";
 import { useUploadDocumentMutation } from "../../services/documentService";
+import { SPACING } from "../../theme/layout";
 import { DocumentFileField } from "./DocumentFileField";
 import { applyFile, DOCUMENT_SCHEMA, INITIAL_DOCUMENT_VALUES } from "./documentForm";
 import { DocumentTypeField } from "./DocumentTypeField";
@@ -54,30 +55,32 @@ export function UploadDocumentScreen() {
       }
     >
       <ScreenScrollView>
-        <Card style={[styles.form, uploadMutation.isPending && styles.locked]}>
-          <DocumentFileField
-            value={values.file}
-            error={values.file || submitCount > 0 ? errors.file : undefined}
-            onChange={(file) => form.setValues((currentValues) => applyFile(currentValues, file))}
-          />
-          <TextField
-            label="Name"
-            placeholder="Such as First aid"
-            returnKeyType="done"
-            readOnly={uploadMutation.isPending}
-            value={values.fileName}
-            onChangeText={form.handleChange("fileName")}
-            error={submitCount > 0 ? errors.fileName : undefined}
-          />
+        <View style={[styles.form, uploadMutation.isPending && styles.locked]}>
           <DocumentTypeField
             value={values.docType}
             onChange={(docType) => form.setFieldValue("docType", docType)}
           />
-          <ExpiryDateField
-            value={values.expiresOn}
-            onChange={(expiresOn) => form.setFieldValue("expiresOn", expiresOn)}
-          />
-        </Card>
+          <Card style={styles.fields}>
+            <DocumentFileField
+              value={values.file}
+              error={values.file || submitCount > 0 ? errors.file : undefined}
+              onChange={(file) => form.setValues((currentValues) => applyFile(currentValues, file))}
+            />
+            <TextField
+              label="Name"
+              placeholder="For example, First aid"
+              returnKeyType="done"
+              readOnly={uploadMutation.isPending}
+              value={values.fileName}
+              onChangeText={form.handleChange("fileName")}
+              error={submitCount > 0 ? errors.fileName : undefined}
+            />
+            <ExpiryDateField
+              value={values.expiresOn}
+              onChange={(expiresOn) => form.setFieldValue("expiresOn", expiresOn)}
+            />
+          </Card>
+        </View>
       </ScreenScrollView>
       <FormExitGuard
         hasChanges={form.dirty}
@@ -90,6 +93,7 @@ export function UploadDocumentScreen() {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 16 },
+  form: { gap: SPACING.cardGap },
+  fields: { gap: 16 },
   locked: { pointerEvents: "none" },
 });

@@ -38,7 +38,7 @@ function getConfirmationText(unsentPostCount: number) {
     return {
       title: "Sign out?",
       message:
-        "Your sites, hours and documents are removed from this phone. Signing in again needs a connection.",
+        "Your hours and documents stay in your account, but are cleared from this phone. Signing in again needs a connection.",
       confirmLabel: "Sign out now",
     };
   }
