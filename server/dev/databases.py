@@ -29,14 +29,22 @@ def prepare_database(database_url: str) -> None:
 def create_temporary_database() -> Iterator[str]:
     """Yields the URL of an empty, migrated database, and drops it on exit."""
     name = f"sitewarden_temporary_{uuid4().hex}"
-    url = make_url(DEV_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
+    url = build_database_url(name)
     try:
         prepare_database(url)
         yield url
     finally:
-        with connect_to_server(url) as connection:
-            statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-            connection.execute(statement.format(sql.Identifier(name)))
+        drop_database(name)
+
+
+def build_database_url(name: str) -> str:
+    return make_url(DEV_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
+
+
+def drop_database(name: str) -> None:
+    with connect_to_server(DEV_DATABASE_URL) as connection:
+        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+        connection.execute(statement.format(sql.Identifier(name)))
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
