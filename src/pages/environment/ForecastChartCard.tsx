@@ -13,7 +13,7 @@ type Props = { forecast: UpcomingForecast; basis: string; timeZone: string };
 
 export function ForecastChartCard({ forecast, basis, timeZone }: Props) {
   const { metric, unit, points, current, low, high } = forecast;
-  const { label, icon } = METRICS[metric];
+  const { label } = METRICS[metric];
   const formatValue = ({ value }: ChartPoint) => formatMetricValue(metric, value);
   const range = `High ${formatValue(high)}, low ${formatValue(low)}`;
 
@@ -24,8 +24,8 @@ export function ForecastChartCard({ forecast, basis, timeZone }: Props) {
       timeZone={timeZone}
       nowEdge="start"
       thresholds={[]}
-      line={{ color: "infoFill", maxGapMs: HOUR_MS, isDashed: true }}
-      marker={{ index: 0, color: "infoFill" }}
+      line={{ color: "info", maxGapMs: HOUR_MS, isDashed: true }}
+      marker={{ index: 0, color: "info" }}
       aria-label={`${label} forecast. ${range} ${unit}`}
     >
       {(inspectedPoint) => (
@@ -47,7 +47,7 @@ export function ForecastChartCard({ forecast, basis, timeZone }: Props) {
                 {basis}
               </Text>
             </View>
-            <IconContainer icon={icon} tone="info" size={56} />
+            <IconContainer icon="Activity" tone="info" size={56} />
           </View>
         </>
       )}
