@@ -1,9 +1,22 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
+import { Shake } from "../../../components/Shake";
 
-export function FormCard({ children }: { children: ReactNode }) {
-  return <Card style={styles.card}>{children}</Card>;
+type Props = {
+  form: { submitCount: number; isSubmitting: boolean; isValid: boolean };
+  children: ReactNode;
+};
+
+/** Holds a form's fields, and shakes when a submission ends with a field error. */
+export function FormCard({ form: { submitCount, isSubmitting, isValid }, children }: Props) {
+  const [rejectionCount, setRejectionCount] = useState(0);
+  if (!isValid && !isSubmitting && rejectionCount !== submitCount) setRejectionCount(submitCount);
+  return (
+    <Shake rejectionCount={rejectionCount}>
+      <Card style={styles.card}>{children}</Card>
+    </Shake>
+  );
 }
 
 const styles = StyleSheet.create({

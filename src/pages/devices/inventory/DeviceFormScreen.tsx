@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { DeviceResponse } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
@@ -11,6 +11,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { TextField } from "../../../components/TextField";
+import { createStylesHook } from "../../../theme/createStylesHook";
 import { SPACING } from "../../../theme/layout";
 import { CODE_INPUT_PROPS } from "../common/codeInputProps";
 import { COMMON_DEVICE_TYPES } from "../common/deviceLabels";
@@ -21,6 +22,7 @@ type Props = StaticScreenProps<{ device?: DeviceResponse; scannedTag?: string }>
 
 export function DeviceFormScreen({ route }: Props) {
   const { device, scannedTag } = route.params;
+  const styles = useStyles();
   const navigation = useNavigation();
   const { setFieldValue, getInputProps, ...form } = useDeviceForm(device);
 
@@ -49,7 +51,7 @@ export function DeviceFormScreen({ route }: Props) {
       }
     >
       <ScreenScrollView>
-        <FormCard>
+        <FormCard form={form}>
           <TextField
             label="Asset tag"
             {...CODE_INPUT_PROPS}
@@ -73,6 +75,7 @@ export function DeviceFormScreen({ route }: Props) {
                   label={label}
                   isSelected={label === form.values.type}
                   onPress={() => setFieldValue("type", label)}
+                  style={label !== form.values.type && styles.suggestion}
                 />
               ))}
             </Row>
@@ -80,7 +83,7 @@ export function DeviceFormScreen({ route }: Props) {
           <TextField label="Name" {...getInputProps("name")} />
           <TextField
             label="Serial number"
-            hint="Optional"
+            placeholder="Optional"
             {...CODE_INPUT_PROPS}
             {...getInputProps("serial")}
           />
@@ -91,6 +94,7 @@ export function DeviceFormScreen({ route }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   typeField: { gap: SPACING.listGap },
-});
+  suggestion: { backgroundColor: colors.surfaceMuted },
+}));

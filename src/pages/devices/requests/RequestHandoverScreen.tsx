@@ -69,7 +69,7 @@ export function RequestHandoverScreen({ route }: StaticScreenProps<{ device?: De
       }
     >
       <ScreenScrollView>
-        <FormCard>
+        <FormCard form={form}>
           <HeldDeviceField
             device={form.values.device}
             error={errors.device}

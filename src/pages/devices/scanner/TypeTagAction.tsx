@@ -1,48 +1,53 @@
 import { useState } from "react";
-import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
 import { TextField } from "../../../components/TextField";
 import { CODE_INPUT_PROPS } from "../common/codeInputProps";
 
 type Props = { onSubmit: (assetTag: string) => void };
 
+/** A button that turns into a text field until a tag is submitted. */
 export function TypeTagAction({ onSubmit }: Props) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const [text, setText] = useState("");
   const assetTag = text.trim();
 
   function submitTag(): void {
-    if (!assetTag) return;
-    setIsSheetOpen(false);
+    setIsTyping(false);
     setText("");
-    onSubmit(assetTag);
+    if (assetTag) onSubmit(assetTag);
   }
 
-  return (
-    <>
+  if (!isTyping) {
+    return (
       <Button
         label="Type the asset tag"
         variant="muted"
         icon="Keyboard"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsTyping(true)}
       />
-      <BottomSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title="Type the asset tag"
-        subtitle="It is printed on the device’s label."
-      >
-        <TextField
-          autoFocus
-          label="Asset tag"
-          enterKeyHint="done"
-          {...CODE_INPUT_PROPS}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={submitTag}
+    );
+  }
+  return (
+    <TextField
+      autoFocus
+      label="Asset tag"
+      placeholder="As printed on the label"
+      enterKeyHint="done"
+      {...CODE_INPUT_PROPS}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={submitTag}
+      trailing={
+        <IconButton
+          icon="ArrowRight"
+          label="Use this tag"
+          variant="accent"
+          size={44}
+          isDisabled={!assetTag}
+          onPress={submitTag}
         />
-        <Button label="Use this tag" isDisabled={!assetTag} onPress={submitTag} />
-      </BottomSheet>
-    </>
+      }
+    />
   );
 }

@@ -9,7 +9,7 @@ import { RADII } from "../../../theme/layout";
 import { useCameraPermission } from "./useCameraPermission";
 
 const MAX_SIZE = 280;
-const MIN_SIZE = 140;
+const MIN_SIZE = 112;
 const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"] as const;
 
 /** Fills the remaining height with the largest square that fits. */
