@@ -7,8 +7,10 @@ from hypothesis import strategies
 from hypothesis.stateful import (
     Bundle,
     RuleBasedStateMachine,
+    initialize,
     invariant,
     multiple,
+    precondition,
     rule,
     run_state_machine_as_test,
 )
@@ -43,20 +45,24 @@ def replay_events(events):
 
 
 class CustodyMachine(RuleBasedStateMachine):
-    """Sends legal and illegal actions for one device at a time."""
+    """Sends legal and illegal actions for one device."""
+
+    handover_ids = Bundle("handover_ids")
 
     def __init__(self, send_request, worker_headers_by_id):
         super().__init__()
         self.send_request = send_request
         self.worker_ids = list(worker_headers_by_id)
         self.worker_headers = list(worker_headers_by_id.values())
-        self.add_device()
+        self.event_count = 0
 
-    def add_device(self):
+    @initialize(worker_index=WORKER_INDEXES)
+    def add_issued_device(self, worker_index):
         self.other_device_counts = self.send_request("GET", "/devices/counts")
         body = {"assetTag": uuid4().hex, "type": "Power tool", "name": "Drill"}
         self.device_id = self.send_request("POST", "/devices", body)["id"]
         self.device_url = f"/devices/{self.device_id}"
+        self.issue_device(worker_index)
 
     @rule(worker_index=WORKER_INDEXES)
     def issue_device(self, worker_index):
@@ -72,17 +78,14 @@ class CustodyMachine(RuleBasedStateMachine):
     def complete_repair(self):
         self.send_request("POST", f"{self.device_url}/complete-repair")
 
+    # Retiring is final, so an early one would leave the remaining steps without effect.
+    @precondition(lambda self: self.event_count >= 5)
     @rule()
-    def retire_or_replace_device(self):
-        if self.send_request("GET", self.device_url)["status"] == "retired":
-            self.add_device()
-        else:
-            self.send_request("POST", f"{self.device_url}/retire")
+    def retire_device(self):
+        self.send_request("POST", f"{self.device_url}/retire")
 
-    handover_ids = Bundle("handover_ids")
-
-    @rule(target=handover_ids)
-    def request_handover_as_each_worker(self):
+    @rule(target=handover_ids, is_approved_at_once=strategies.booleans())
+    def request_handover_as_each_worker(self, is_approved_at_once):
         responses = [
             self.send_request(
                 "POST",
@@ -94,7 +97,10 @@ class CustodyMachine(RuleBasedStateMachine):
                 self.worker_headers, self.worker_ids[::-1], strict=True
             )
         ]
-        return multiple(*(response["id"] for response in responses if "id" in response))
+        created_ids = [response["id"] for response in responses if "id" in response]
+        if created_ids and is_approved_at_once:
+            self.decide_handover(created_ids[0], "approve")
+        return multiple(*created_ids)
 
     @rule(handover_id=handover_ids, action=strategies.sampled_from(["approve", "reject"]))
     def decide_handover(self, handover_id, action):
@@ -110,6 +116,7 @@ class CustodyMachine(RuleBasedStateMachine):
         device = self.send_request("GET", self.device_url)
         events = self.send_request("GET", f"{self.device_url}/events")["items"]
         counts = self.send_request("GET", "/devices/counts")
+        self.event_count = len(events)
 
         assert replay_events(reversed(events)) == (device["status"], device["holderId"])
         assert Counter(counts) == Counter(self.other_device_counts) + Counter([device["status"]])
