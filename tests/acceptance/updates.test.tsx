@@ -56,7 +56,8 @@ test("check 5: an offline post with 2 photos is Pending, then Sent once online",
   expect(await findSentPost("Guard rail missing")).toHaveTextContent(/Sent/);
   expect(screen.queryByText("Pending")).not.toBeOnTheScreen();
   const [{ photoPaths }] = await listServerPosts("Guard rail missing");
-  expect(await Promise.all(photoPaths.map(fetchContentType))).toEqual(["image/jpeg", "image/jpeg"]);
+  const contentTypes = await act(() => Promise.all(photoPaths.map(fetchContentType)));
+  expect(contentTypes).toEqual(["image/jpeg", "image/jpeg"]);
 });
 
 test("a post whose response is lost is stored once and shown as Sent", async () => {
