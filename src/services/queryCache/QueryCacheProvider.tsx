@@ -47,7 +47,7 @@ function createQueryClient(): QueryClient {
         refetchOnWindowFocus: "always",
       },
       // Mutations must fail offline; the default networkMode, "online", queues them.
-      mutations: { networkMode: "always", gcTime: 0 },
+      mutations: { networkMode: "always", gcTime: Infinity },
     },
   });
 }
