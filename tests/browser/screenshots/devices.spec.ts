@@ -102,6 +102,8 @@ test("scanner", async ({ app, page }) => {
   await app.captureState("devices/scanner");
 
   await pressButton(page, /^Issue several devices/);
+  await waitForText(page, "Amir Hadi");
+  await app.captureState("devices/scanner-person-picker");
   await pressButton(page, /^Amir Hadi/);
   await waitForText(page, "Issue to Amir Hadi");
   await app.captureState("devices/scanner-queue");
@@ -115,6 +117,8 @@ test("scanner", async ({ app, page }) => {
 });
 
 test("loading states", async ({ app, api, page }) => {
+  // Pulsing skeletons never yield a stable frame, so each capture takes its maximum time.
+  test.slow();
   await api.stallResponse("GET /devices");
   await api.stallResponse("GET /devices/:id");
   await api.stallResponse("GET /handovers");
