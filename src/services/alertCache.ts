@@ -66,6 +66,10 @@ function listCachedLists(queryClient: QueryClient) {
   }));
 }
 
+export function hasFilters(filters: AlertFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
 export function matchesFilters(alert: AlertPayload, filters: AlertFilters): boolean {
   return (
     (!filters.siteId || filters.siteId === alert.siteId) &&

@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  onlineManager,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import {
   acknowledgeAlert,
   countUnreadAlerts,
@@ -16,13 +22,19 @@ import {
   ALERT_DETAILS_QUERY_KEY,
   ALERT_LISTS_QUERY_KEY,
   ALERTS_QUERY_KEY,
+  hasFilters,
   matchesFilters,
   patchAlert,
   UNREAD_COUNT_QUERY_KEY,
   type AlertFilters,
 } from "./alertCache";
 import { useCurrentUser } from "./CurrentUserProvider";
-import { createPagedQueryOptions, getInitialItemOptions } from "./queryCache/pagedQueries";
+import { patchQueryData } from "./queryCache/cacheUpdates";
+import {
+  createPagedQueryOptions,
+  getInitialItemOptions,
+  getInitialSubsetOptions,
+} from "./queryCache/pagedQueries";
 import { SITES_QUERY_KEY, useSitesQuery } from "./siteService";
 
 function createAlertsQueryOptions(client: Client, filters: AlertFilters) {
@@ -32,7 +44,13 @@ function createAlertsQueryOptions(client: Client, filters: AlertFilters) {
 }
 
 export function useAlertsQuery(filters: AlertFilters) {
-  return useInfiniteQuery(createAlertsQueryOptions(useApiClient(), filters));
+  const queryClient = useQueryClient();
+  const isMatch = (alert: AlertResponse) => matchesFilters(alert, filters);
+  return useInfiniteQuery({
+    ...createAlertsQueryOptions(useApiClient(), filters),
+    ...(hasFilters(filters) &&
+      getInitialSubsetOptions(queryClient, [...ALERT_LISTS_QUERY_KEY, {}], isMatch)),
+  });
 }
 
 /** Keeps the newest alerts cached, starting once the map has its sites. */
@@ -82,7 +100,13 @@ export function useMarkAlertReadMutation() {
     mutationFn: (alertId: string) => markAlertRead({ client, path: { alert_id: alertId } }),
     // An alert that is read offline is reported on reconnect.
     networkMode: "online",
-    onMutate: showAsRead,
+    onMutate(alertId) {
+      showAsRead(alertId);
+      if (onlineManager.isOnline()) return;
+      patchQueryData<number>(queryClient, UNREAD_COUNT_QUERY_KEY, (count) =>
+        Math.max(count - 1, 0),
+      );
+    },
     onSuccess(_, alertId) {
       showAsRead(alertId);
       void queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_QUERY_KEY });

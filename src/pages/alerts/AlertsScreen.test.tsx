@@ -1,10 +1,12 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import {
   buildAlert,
   buildAlertPayload,
   buildPage,
 } from "../../../tests/support/builders/coreBuilders";
 import { createTestApp, pressControl, setOnline } from "../../../tests/support/renderApp";
+import * as instants from "../../utils/instants";
 
 async function launchWithAlerts(alerts, app = createTestApp()) {
   app.api.setHandler("GET /alerts", ({ query }) => ({
@@ -102,4 +104,70 @@ test("Mark all as read clears the tab's badge", async () => {
   await pressControl("Mark all as read");
 
   await waitFor(() => expect(tab).toHaveAccessibleName("Alerts"));
+});
+
+test("filters the cached list while offline", async () => {
+  const { dependencies } = await launchWithAlerts([
+    buildAlert({ message: "Gate left open", severity: "info" }),
+    buildAlert({ message: "Gas leak", severity: "critical" }),
+  ]);
+  await setOnline(dependencies, false);
+
+  await selectSeverity("Critical");
+
+  expect(await screen.findByText("Gas leak")).toBeOnTheScreen();
+  expect(screen.queryByText("Gate left open")).not.toBeOnTheScreen();
+});
+
+test("reading an alert offline lowers the tab's badge", async () => {
+  const app = createTestApp();
+  app.api.setResponse("GET /alerts/unread-count", { count: 3 });
+  await launchWithAlerts([buildAlert({ message: "Gas leak" })], app);
+  await setOnline(app.dependencies, false);
+
+  await pressControl(/Gas leak/);
+  await pressControl("Back");
+
+  expect(await screen.findByRole("tab", { name: "Alerts, 2 unread" })).toBeOnTheScreen();
+});
+
+test("pull to refresh does not spin while offline", async () => {
+  const { dependencies } = await launchWithAlerts([buildAlert()]);
+  await setOnline(dependencies, false);
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
+describe("with 1,000 alerts loaded", () => {
+  const alerts = Array.from({ length: 1000 }, (_, index) =>
+    buildAlert({
+      message: `Alert ${index}`,
+      createdAt: new Date(Date.now() - index).toISOString(),
+    }),
+  );
+
+  afterEach(() => jest.mocked(instants.formatTime).mockRestore());
+
+  /** Each render of a card formats its alert's `createdAt` once. */
+  async function listRenderedTimes(eventName, payload) {
+    const { socketServer } = await launchWithAlerts(alerts);
+    const renderSpy = jest.spyOn(instants, "formatTime");
+    await socketServer.emitEvent(eventName, payload);
+    await screen.findByText(payload.message);
+    return renderSpy.mock.calls.map(([createdAt]) => createdAt);
+  }
+
+  test("an updated alert renders only its own card again", async () => {
+    const alert = { ...alerts[1], message: "Changed" };
+
+    expect(await listRenderedTimes("alert:updated", alert)).toEqual([alert.createdAt]);
+  });
+
+  test("a new alert renders only its own card", async () => {
+    const alert = buildAlertPayload({ message: "Gas leak" });
+
+    expect(await listRenderedTimes("alert:new", alert)).toEqual([alert.createdAt]);
+  });
 });

@@ -3,7 +3,7 @@ import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { CardSkeleton } from "../../components/CardSkeleton";
 import { QueryStateView } from "../../components/QueryStateView";
 import { Screen } from "../../components/Screen";
-import type { AlertFilters } from "../../services/alertCache";
+import { hasFilters, type AlertFilters } from "../../services/alertCache";
 import { useAlertsQuery } from "../../services/alertService";
 import { loadNextPage } from "../../services/queryCache/pagedQueries";
 import { AlertFilterBar } from "./AlertFilterBar";
@@ -38,7 +38,7 @@ export function AlertsScreen({ route }: StaticScreenProps<AlertFilters | undefin
           <CardSkeleton key={index} variant="list" />
         ))}
         empty={
-          Object.values(filters).some(Boolean)
+          hasFilters(filters)
             ? {
                 icon: "Filter",
                 title: "No alerts",
@@ -55,6 +55,8 @@ export function AlertsScreen({ route }: StaticScreenProps<AlertFilters | undefin
       >
         {(alerts) => (
           <AlertList
+            // Other filters start at the top of the list.
+            key={JSON.stringify(filters)}
             alerts={alerts}
             onEndReached={() => loadNextPage(alertsQuery)}
             onRefresh={alertsQuery.refetch}

@@ -6,6 +6,7 @@ import {
   createTestApp,
   enterText,
   pressControl,
+  restartApp,
   setOnline,
 } from "../../../tests/support/renderApp";
 
@@ -264,6 +265,15 @@ describe("states", () => {
     await pressControl("Retry");
 
     expect(await screen.findByLabelText("North Quay, Normal")).toBeOnTheScreen();
+  });
+
+  test("draws the cached pins at start, before any response arrives", async () => {
+    const { dependencies } = await launchMap([QUAY]);
+
+    await restartApp({ ...dependencies, httpAdapter: () => new Promise(() => {}) });
+    await emitMapReady();
+
+    expect(getPinLabels()).toEqual(["North Quay, Normal"]);
   });
 
   test("keeps the pins while offline", async () => {

@@ -1,4 +1,5 @@
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import { hashKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { isAccessError } from "../../api/errors";
 
 /** Changes a query's data, if it has any, without making it count as freshly fetched. */
 export function patchQueryData<Data>(
@@ -6,12 +7,12 @@ export function patchQueryData<Data>(
   queryKey: QueryKey,
   updateData: (data: Data) => Data,
 ): void {
-  const state = queryClient.getQueryState<Data>(queryKey);
-  if (state?.data === undefined) return;
-  queryClient.setQueryData(queryKey, updateData(state.data), { updatedAt: state.dataUpdatedAt });
-  if (state.isInvalidated) {
-    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
-  }
+  const query = queryClient.getQueryCache().get<Data>(hashKey(queryKey));
+  if (query?.state.data === undefined) return;
+  const { data, dataUpdatedAt, status, error, isInvalidated } = query.state;
+  queryClient.setQueryData(queryKey, updateData(data), { updatedAt: dataUpdatedAt });
+  // setQueryData resets these fields, as a successful fetch does.
+  query.setState({ status, error, isInvalidated });
 }
 
 /** Refetches the queries under `queryKey`, discarding responses that are already in flight. */
@@ -19,4 +20,13 @@ export async function refetchQueries(queryClient: QueryClient, queryKey: QueryKe
   // On its own, invalidateQueries would keep the result of a first fetch that predates the change.
   await queryClient.cancelQueries({ queryKey, type: "active" });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Refetches the queries in use whose latest fetch failed, unless access to them was denied. */
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    type: "active",
+    fetchStatus: "idle",
+    predicate: ({ state: { error } }) => error !== null && !isAccessError(error),
+  });
 }

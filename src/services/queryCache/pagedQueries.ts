@@ -93,3 +93,24 @@ export function getInitialItemOptions<Item extends Identified>(
     refetchOnMount: "always" as const,
   };
 }
+
+/** Options that start a filtered list from the matching items of the unfiltered list `listKey`. */
+export function getInitialSubsetOptions<Item>(
+  queryClient: QueryClient,
+  listKey: QueryKey,
+  isMatch: (item: Item) => boolean,
+) {
+  return {
+    initialData() {
+      const data = queryClient.getQueryData<PagedData<Item>>(listKey);
+      if (!data) return undefined;
+      const items = listItems(data).filter(isMatch);
+      const nextCursor = data.pages.at(-1)?.nextCursor ?? null;
+      // Pages that are not loaded may hold matches, so the list is not known to be empty.
+      if (items.length === 0 && nextCursor) return undefined;
+      return { pages: [{ items, nextCursor }], pageParams: [null] };
+    },
+    initialDataUpdatedAt: () => queryClient.getQueryState(listKey)?.dataUpdatedAt,
+    staleTime: 0,
+  };
+}

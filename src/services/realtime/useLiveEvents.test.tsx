@@ -60,3 +60,27 @@ test("refetches on return to the foreground", async () => {
 
   expect(screen.getByText("Missed alert")).toBeOnTheScreen();
 });
+
+test("repeats a failed refetch while the socket stays connected", async () => {
+  const { api, socketServer } = await launchWithMissedAlert();
+  api.setHandler("GET /alerts", () => "connectionError");
+  await socketServer.setConnected(true);
+  await advanceSeconds(1);
+  api.setResponse("GET /alerts", buildPage([buildAlert({ message: "Missed alert" })]));
+
+  await advanceSeconds(16);
+
+  expect(screen.getByText("Missed alert")).toBeOnTheScreen();
+});
+
+test("a live event does not hide that the list failed to refresh", async () => {
+  const { api, socketServer } = await launchWithMissedAlert();
+  api.setError("GET /alerts", 500);
+  await socketServer.setConnected(true);
+  await advanceSeconds(1);
+
+  await socketServer.emitEvent("alert:new", buildAlert());
+  await advanceSeconds(1);
+
+  expect(screen.getByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+});

@@ -6,12 +6,13 @@ import { useDependencies } from "../../hooks/useDependencies";
 import { useIsForeground } from "../../hooks/useIsForeground";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { createThrottledTask } from "../../utils/createThrottledTask";
-import { refetchQueries } from "../queryCache/cacheUpdates";
+import { refetchFailedQueries, refetchQueries } from "../queryCache/cacheUpdates";
 import { ALL_QUERIES_KEY } from "./LiveEventContext";
 import { handleLiveEvent } from "./liveEventHandlers";
 import { openLiveSocket } from "./openLiveSocket";
 
 const POLL_INTERVAL_MS = 60_000;
+const RETRY_INTERVAL_MS = 15_000;
 const REFETCH_DELAY_MS = 250;
 
 /** Keeps the query cache current: by live events, and by polling while the socket is down. */
@@ -46,9 +47,14 @@ export function useLiveEvents(onNewAlert: (alert: AlertPayload) => void): void {
     const pollInterval = setInterval(() => {
       if (!socket.connected) scheduleRefetch(ALL_QUERIES_KEY);
     }, POLL_INTERVAL_MS);
+    // An event is sent once, so a pin would keep its old status if the refetch after it failed.
+    const retryInterval = setInterval(() => {
+      if (socket.connected) void refetchFailedQueries(queryClient);
+    }, RETRY_INTERVAL_MS);
 
     return () => {
       clearInterval(pollInterval);
+      clearInterval(retryInterval);
       closeSocket();
       refetchTask.flush();
     };
