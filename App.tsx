@@ -17,6 +17,7 @@ import { restorePreferences } from "./src/redux/preferencesThunks";
 import { createAppStore, useAppDispatch } from "./src/redux/store";
 import { usePreferredColorScheme } from "./src/redux/usePreferredColorScheme";
 import { RootNavigator } from "./src/routes/RootNavigator";
+import { usePendingDestination } from "./src/routes/usePendingDestination";
 import { ThemeProvider } from "./src/theme/ThemeProvider";
 
 void preventAutoHideAsync();
@@ -44,6 +45,8 @@ function AppContent() {
   const dispatch = useAppDispatch();
   const colorScheme = usePreferredColorScheme();
   const [isRestored, setIsRestored] = useState(false);
+  // Outside the error boundary, so that a restart does not open the launch link again.
+  const pendingDestination = usePendingDestination();
   useDeviceStateSync(useDependencies().network);
   useRevocationSender();
 
@@ -61,7 +64,7 @@ function AppContent() {
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        {isRestored && <RootNavigator />}
+        {isRestored && <RootNavigator {...pendingDestination} />}
       </ErrorBoundary>
       <ToastHost />
     </ThemeProvider>

@@ -81,3 +81,15 @@ test("an offline sign-out is revoked on reconnect, after a restart too", async (
     ]),
   );
 });
+
+test("sign-out hides the toast of the user's alert", async () => {
+  const { socketServer, launchSignedIn } = createTestApp();
+  await launchSignedIn("profile");
+  await pressControl("Sign out");
+  await screen.findByText("Sign out?");
+  await socketServer.emitEvent("alert:new", buildAlert({ message: "Gas leak" }));
+
+  await pressControl("Sign out now");
+
+  expect(screen.queryByText(/Gas leak/)).not.toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { nanoid } from "@reduxjs/toolkit";
 import { Image } from "expo-image";
 import type { SessionRejection } from "../api/createSessionApi";
 import type { SignInResult, TokenPair } from "../api/generated";
+import { hideToast } from "../feedback/toasts";
 import { sessionEnded, sessionStarted, tokensRotated } from "../redux/sessionSlice";
 import type { AppThunk } from "../redux/store";
 import { deleteStoredQueries } from "../services/queryCache/queryStorage";
@@ -41,6 +42,7 @@ export function saveTokens(tokens: TokenPair): AppThunk {
 export function endSession(rejection: SessionRejection | null): AppThunk {
   return async (dispatch, _, { secureStorage, files }) => {
     dispatch(sessionEnded(rejection));
+    hideToast();
     await Promise.all([
       deleteStoredSession(secureStorage),
       deleteStoredQueries(),

@@ -12,7 +12,7 @@ const HANDLE_HEIGHT = 24;
 
 type Props = {
   isOpen: boolean;
-  /** Called by the close button, the scrim, Android's back button and a completed swipe. */
+  /** Called by the close button, the scrim, Android's back button, a swipe and navigation. */
   onClose: () => void;
   title: string;
   subtitle?: ReactNode;
@@ -21,8 +21,6 @@ type Props = {
   /** A fixed height for content that includes a `SheetList`; otherwise the content sets the height. */
   isTall?: boolean;
   hasScrim?: boolean;
-  /** Pass false while `onClose` may leave the sheet open, such as to confirm discarding a draft. */
-  canSwipeToClose?: boolean;
   onHeightChange?: (height: number) => void;
   /** Rendered in a portal: only the contexts above `BottomSheetModalProvider` are available. */
   children: ReactNode;
@@ -36,7 +34,6 @@ export function BottomSheet({
   trailing,
   isTall = false,
   hasScrim = true,
-  canSwipeToClose = true,
   onHeightChange,
   children,
 }: Props) {
@@ -61,12 +58,7 @@ export function BottomSheet({
   );
 
   return (
-    <SheetModal
-      onClose={onClose}
-      isTall={isTall}
-      hasScrim={hasScrim}
-      canSwipeToClose={canSwipeToClose}
-    >
+    <SheetModal onClose={onClose} isTall={isTall} hasScrim={hasScrim}>
       {isTall ? (
         content
       ) : (

@@ -1,5 +1,6 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
-import { useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { use, useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../theme/createStylesHook";
@@ -14,15 +15,15 @@ type Props = {
   onClose: () => void;
   isTall: boolean;
   hasScrim: boolean;
-  canSwipeToClose: boolean;
   children: ReactNode;
 };
 
 /** Presents the library's modal on mount. On unmount, the library animates it out of its portal. */
-export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, children }: Props) {
+export function SheetModal({ onClose, isTall, hasScrim, children }: Props) {
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const { top } = useSafeAreaInsets();
+  const navigationContainer = use(NavigationContainerRefContext);
   const modalRef = useRef<BottomSheetModal>(null);
 
   // onDismiss also fires after unmounting, when calling onClose could close the next sheet.
@@ -43,8 +44,11 @@ export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, childre
   }, []);
 
   useEffect(() => {
-    if (hasScrim) Keyboard.dismiss();
-  }, [hasScrim]);
+    if (!hasScrim) return;
+    Keyboard.dismiss();
+    // A sheet is drawn above the navigator, so it would cover a screen that a notification opens.
+    return navigationContainer?.addListener("state", requestClose);
+  }, [hasScrim, navigationContainer, requestClose]);
 
   useEffect(() => {
     if (Platform.OS !== "android") return;
@@ -71,7 +75,7 @@ export function SheetModal({ onClose, isTall, hasScrim, canSwipeToClose, childre
       topInset={top}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
-      enablePanDownToClose={canSwipeToClose}
+      enablePanDownToClose
       keyboardBehavior={isTall ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
       backdropComponent={hasScrim ? renderScrim : undefined}

@@ -18,3 +18,7 @@ export function showToast(content: ToastContent): void {
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -19,7 +19,7 @@ import { UpdateDetailScreen } from "../pages/updates/UpdateDetailScreen";
 import { MainTabs } from "./MainTabs";
 
 // On iOS, `presentation: "modal"` would cover the app's sheets and toasts.
-export const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
+const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
 
 export const MainStack = createNativeStackNavigator({
   initialRouteName: "Tabs",

@@ -2,15 +2,14 @@ import { SessionProvider } from "../auth/SessionProvider";
 import { useAppSelector } from "../redux/store";
 import { SignedInNavigator } from "./SignedInNavigator";
 import { SignedOutNavigator } from "./SignedOutNavigator";
-import { usePendingDestination } from "./usePendingDestination";
+import type { PendingDestination } from "./usePendingDestination";
 
-export function RootNavigator() {
+export function RootNavigator(pendingDestination: PendingDestination) {
   const session = useAppSelector((state) => state.session.current);
-  const { destination, clearDestination } = usePendingDestination();
   if (!session) return <SignedOutNavigator />;
   return (
     <SessionProvider key={session.id} session={session}>
-      <SignedInNavigator destination={destination} onDestinationOpened={clearDestination} />
+      <SignedInNavigator {...pendingDestination} />
     </SessionProvider>
   );
 }

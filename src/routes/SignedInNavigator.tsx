@@ -5,21 +5,19 @@ import { LINKING, openDestination } from "./destinations";
 import { MainStack } from "./MainStack";
 import { SessionEffects } from "./SessionEffects";
 import { useNavigationTheme } from "./useNavigationTheme";
-import type { Destination } from "./usePendingDestination";
+import type { PendingDestination } from "./usePendingDestination";
 
 const MainStackNavigator = MainStack.getComponent();
 
-type Props = { destination: Destination | null; onDestinationOpened: () => void };
-
-export function SignedInNavigator({ destination, onDestinationOpened }: Props) {
+export function SignedInNavigator({ destination, clearDestination }: PendingDestination) {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     if (!isReady || !destination) return;
+    clearDestination();
     openDestination(navigationRef, destination);
-    onDestinationOpened();
-  }, [isReady, destination, navigationRef, onDestinationOpened]);
+  }, [isReady, destination, navigationRef, clearDestination]);
 
   return (
     <NavigationContainer

@@ -2,6 +2,7 @@ import {
   createPathConfigForStaticNavigation,
   getActionFromState,
   getStateFromPath,
+  StackActions,
   type LinkingOptions,
   type NavigationContainerRef,
 } from "@react-navigation/native";
@@ -21,16 +22,22 @@ export const LINKING: LinkingOptions<MainParamList> = {
   subscribe: () => undefined,
 };
 
+/** Screens are pushed: `navigate` would reuse an open one and discard the text typed in it. */
 export function openDestination(
   navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
   destination: Destination,
 ): void {
   if (destination.type === "alert") {
+    // A form with changes blocks this step, and stays below the alert.
     navigation.navigate("Tabs", { screen: "Alerts" }, { pop: true });
-    navigation.navigate("AlertDetail", { alertId: destination.alertId });
+    navigation.dispatch(StackActions.push("AlertDetail", { alertId: destination.alertId }));
     return;
   }
   const state = getStateFromPath<MainParamList>(destination.path, LINK_CONFIG);
-  const action = state && getActionFromState(state, LINK_CONFIG);
+  if (!state) return;
+  const [, routeAboveTabs] = state.routes;
+  const action = routeAboveTabs
+    ? StackActions.push(routeAboveTabs.name, routeAboveTabs.params)
+    : getActionFromState(state, LINK_CONFIG);
   if (action) navigation.dispatch(action);
 }

@@ -6,8 +6,10 @@ export const LINK_PREFIX = "sitewarden://";
 
 export type Destination = { type: "link"; path: string } | { type: "alert"; alertId: string };
 
+export type PendingDestination = { destination: Destination | null; clearDestination: () => void };
+
 /** Holds the latest opened deep link or notification until a signed-in navigator can show it. */
-export function usePendingDestination() {
+export function usePendingDestination(): PendingDestination {
   const { push } = useDependencies();
   const [destination, setDestination] = useState<Destination | null>(null);
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { object } from "yup";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
+import { FormExitGuard } from "../../components/FormExitGuard";
 import { TextField } from "../../components/TextField";
 import { reportFailure, reportSuccess } from "../../feedback/actionFeedback";
 import { useResolveAlertMutation } from "../../services/alertService";
@@ -51,6 +52,12 @@ export function ResolveAction({ alertId }: Props) {
           onPress={form.submitForm}
         />
       </BottomSheet>
+      <FormExitGuard
+        hasChanges={form.dirty}
+        isSaved={false}
+        title="Discard your note?"
+        message="The alert hasn’t been resolved."
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { AlertPayload } from "../../api/generated";
 import { SEVERITIES } from "../../domain/statusLabels";
 import { triggerHaptic } from "../../feedback/haptics";
@@ -13,7 +13,7 @@ export function useAlertToast(): (alert: AlertPayload) => void {
     showToast({
       tone: SEVERITIES[alert.severity].tone,
       message: `${alert.siteName}: ${alert.message}`,
-      onPress: () => navigation.navigate("AlertDetail", { alertId: alert.id }),
+      onPress: () => navigation.dispatch(StackActions.push("AlertDetail", { alertId: alert.id })),
     });
   };
 }

@@ -15,3 +15,15 @@ test("Restart recovers from a render error", async () => {
 
   expect(await screen.findByText("No alerts")).toBeOnTheScreen();
 });
+
+test("Restart does not reopen the link that caused the error", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const { api, launchSignedIn } = createTestApp();
+  api.setResponse("GET /alerts/:id", buildAlert({ severity: "unknown" }));
+  await launchSignedIn("alerts/1");
+
+  await pressControl("Restart");
+
+  expect(await screen.findByText("No worksites assigned")).toBeOnTheScreen();
+  expect(api.listRequests("GET /alerts/:id")).toHaveLength(1);
+});
