@@ -1,7 +1,12 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { AlertPayload, AlertResponse, AlertState, Severity } from "../api/generated";
 import { patchQueryData } from "./queryCache/cacheUpdates";
-import { hasPagedItem, prependPagedItem, updatePagedItems } from "./queryCache/pagedQueries";
+import {
+  findCachedLists,
+  hasPagedItem,
+  prependPagedItem,
+  updatePagedItems,
+} from "./queryCache/pagedQueries";
 import type { LiveEventContext } from "./realtime/LiveEventContext";
 import { SITES_QUERY_KEY } from "./siteService";
 
@@ -34,7 +39,8 @@ export function patchAlert(
 export function handleNewAlert(alert: AlertPayload, context: LiveEventContext): void {
   const { queryClient, scheduleRefetch } = context;
   const row: AlertResponse = { ...alert, readBy: {}, allowedActions: [] };
-  for (const { listKey, filters, isFetching } of listCachedLists(queryClient)) {
+  const lists = findCachedLists<AlertFilters>(queryClient, ALERT_LISTS_QUERY_KEY);
+  for (const { listKey, filters, isFetching } of lists) {
     if (!matchesFilters(alert, filters)) continue;
     prependPagedItem(queryClient, listKey, row);
     if (isFetching) scheduleRefetch(listKey);
@@ -46,7 +52,8 @@ export function handleNewAlert(alert: AlertPayload, context: LiveEventContext): 
 export function handleUpdatedAlert(alert: AlertPayload, context: LiveEventContext): void {
   const { queryClient, scheduleRefetch } = context;
   patchAlert(queryClient, alert.id, alert);
-  for (const { listKey, filters, isFetching } of listCachedLists(queryClient)) {
+  const lists = findCachedLists<AlertFilters>(queryClient, ALERT_LISTS_QUERY_KEY);
+  for (const { listKey, filters, isFetching } of lists) {
     const hasEnteredOrLeft =
       (filters.state || filters.unresolved) &&
       matchesFilters(alert, filters) !== hasPagedItem(queryClient, listKey, alert.id);
@@ -54,16 +61,6 @@ export function handleUpdatedAlert(alert: AlertPayload, context: LiveEventContex
   }
   scheduleRefetch([...ALERT_DETAILS_QUERY_KEY, alert.id]);
   scheduleRefetch(SITES_QUERY_KEY);
-}
-
-/** A list that `isFetching` may be overwritten by a response that predates the event. */
-function listCachedLists(queryClient: QueryClient) {
-  const queries = queryClient.getQueryCache().findAll({ queryKey: ALERT_LISTS_QUERY_KEY });
-  return queries.map(({ queryKey, state }) => ({
-    listKey: queryKey,
-    filters: queryKey.at(-1) as AlertFilters,
-    isFetching: state.fetchStatus === "fetching",
-  }));
 }
 
 export function hasFilters(filters: AlertFilters): boolean {

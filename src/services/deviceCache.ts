@@ -1,8 +1,9 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { DevicePayload, DeviceResponse, DeviceStatus } from "../api/generated";
 import { patchQueryData } from "./queryCache/cacheUpdates";
-import { hasPagedItem, updatePagedItems } from "./queryCache/pagedQueries";
+import { findCachedLists, hasPagedItem, updatePagedItems } from "./queryCache/pagedQueries";
 import type { LiveEventContext } from "./realtime/LiveEventContext";
+import { STATISTICS_QUERY_KEY } from "./statisticsService";
 
 export type DeviceFilters = {
   search?: string;
@@ -35,17 +36,26 @@ export function patchDevice(queryClient: QueryClient, changes: DevicePayload): v
 export function handleUpdatedDevice(device: DevicePayload, context: LiveEventContext): void {
   const { queryClient, scheduleRefetch } = context;
   patchDevice(queryClient, device);
-  const lists = queryClient.getQueryCache().findAll({ queryKey: DEVICE_LISTS_QUERY_KEY });
-  for (const { queryKey, state } of lists) {
-    const { status, ...otherFilters } = queryKey.at(-1) as DeviceFilters;
-    const hasEnteredOrLeft =
-      (!status || status === device.status) !== hasPagedItem(queryClient, queryKey, device.id);
-    // Only the server can evaluate the other filters, and their lists are short.
-    const hasOtherFilter = Object.values(otherFilters).some(Boolean);
-    if (hasEnteredOrLeft || hasOtherFilter || state.fetchStatus === "fetching") {
-      scheduleRefetch(queryKey);
-    }
+  const lists = findCachedLists<DeviceFilters>(queryClient, DEVICE_LISTS_QUERY_KEY);
+  for (const { listKey, filters, isFetching } of lists) {
+    const isListed = hasPagedItem(queryClient, listKey, device.id);
+    if (isFetching || canChangeMembership(device, filters, isListed)) scheduleRefetch(listKey);
   }
   scheduleRefetch([...DEVICE_DETAILS_QUERY_KEY, device.id]);
   scheduleRefetch(DEVICE_COUNTS_QUERY_KEY);
+  scheduleRefetch(STATISTICS_QUERY_KEY);
+}
+
+/** Whether `device` may have entered or left the list that has `filters`. */
+function canChangeMembership(
+  device: DevicePayload,
+  filters: DeviceFilters,
+  isListed: boolean,
+): boolean {
+  const { status, ...otherFilters } = filters;
+  // Only the server can evaluate the other filters, and their lists are short.
+  if (Object.values(otherFilters).some(Boolean)) return true;
+  if (status) return (status === device.status) !== isListed;
+  // A device that has been issued is not new, so it is on a page that is not loaded.
+  return !isListed && !device.everIssued;
 }

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildProfile, buildSite } from "../../../tests/support/builders/coreBuilders";
+import { buildIssuedDevice } from "../../../tests/support/builders/deviceBuilders";
 import { buildStatistics } from "../../../tests/support/builders/hoursBuilders";
 import { createTestApp, pressControl } from "../../../tests/support/renderApp";
 
@@ -72,4 +73,13 @@ test("offers only the sites that have statistics", async () => {
   await pressControl("Site: Tower");
 
   expect(await screen.findAllByRole("radio")).toHaveLength(1);
+});
+
+test("updates the equipment counts after a live device event", async () => {
+  const { api, socketServer } = await launchWithStatistics(buildStatistics());
+  api.setResponse("GET /stats", buildStatistics({ equipmentByStatus: EQUIPMENT_COUNTS }));
+
+  await socketServer.emitEvent("device:updated", buildIssuedDevice());
+
+  expect(await screen.findByLabelText("Issued: 14")).toBeOnTheScreen();
 });

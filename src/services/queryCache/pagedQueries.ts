@@ -50,6 +50,17 @@ export function updatePagedItems<Item>(
   }
 }
 
+/** Returns the lists under `queryKey`, each of whose keys ends with its filters. */
+export function findCachedLists<Filters>(queryClient: QueryClient, queryKey: QueryKey) {
+  const queries = queryClient.getQueryCache().findAll({ queryKey });
+  return queries.map(({ queryKey: listKey, state }) => ({
+    listKey,
+    filters: listKey.at(-1) as Filters,
+    /** If true, a response that predates a change may overwrite that change in the cache. */
+    isFetching: state.fetchStatus === "fetching",
+  }));
+}
+
 export function hasPagedItem(queryClient: QueryClient, listKey: QueryKey, id: string): boolean {
   const data = queryClient.getQueryData<PagedData<Identified>>(listKey);
   return data !== undefined && listItems(data).some((item) => item.id === id);

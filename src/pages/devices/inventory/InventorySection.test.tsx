@@ -7,6 +7,7 @@ import {
   pressControl,
   setOnline,
 } from "../../../../tests/support/renderApp";
+import * as deviceIcon from "../common/DeviceIcon";
 
 const INVENTORY_PATH = "devices?section=inventory";
 const SEARCH_LABEL = "Search name, asset tag or serial";
@@ -69,4 +70,44 @@ test("updates a row from its live event alone", async () => {
   await socketServer.emitEvent("device:updated", buildIssuedDevice({ id: devices[0].id }));
 
   expect(await screen.findByText("DR-01 · Robin Taylor")).toBeOnTheScreen();
+});
+
+test("lists a device that another storekeeper adds", async () => {
+  const { socketServer, devices } = await launchInventory();
+  devices.push(buildDevice({ name: "Laser level" }));
+
+  await socketServer.emitEvent("device:updated", devices.at(-1));
+
+  expect(await screen.findByText("Laser level")).toBeOnTheScreen();
+});
+
+describe("with 1,000 devices loaded", () => {
+  const devices = Array.from({ length: 1000 }, (_, index) =>
+    buildDevice({ type: `Type ${index}` }),
+  );
+
+  afterEach(() => jest.mocked(deviceIcon.DeviceIcon).mockRestore());
+
+  /** Each render of a row renders the icon of its device's type once. */
+  async function listRenderedTypes(issuedDevice) {
+    const renderSpy = jest.spyOn(deviceIcon, "DeviceIcon");
+    const { api, socketServer, launchSignedIn } = createDeviceTestApp(devices);
+    await launchSignedIn(INVENTORY_PATH);
+    await screen.findByText("DR-01 · Type 20");
+    renderSpy.mockClear();
+    api.setResponse("GET /devices/counts", { available: 999, issued: 1, repair: 0, retired: 0 });
+    await socketServer.emitEvent("device:updated", issuedDevice);
+    await screen.findByLabelText("Issued, 1");
+    return renderSpy.mock.calls.map(([{ type }]) => type);
+  }
+
+  test("a live event renders only its device's row again", async () => {
+    const issuedDevice = buildIssuedDevice({ id: devices[1].id, type: "Type 1" });
+
+    expect(await listRenderedTypes(issuedDevice)).toEqual(["Type 1"]);
+  });
+
+  test("a live event for a device on a later page renders no row again", async () => {
+    expect(await listRenderedTypes(buildIssuedDevice())).toEqual([]);
+  });
 });
