@@ -14,6 +14,7 @@ export function createFakePush(): FakePush {
 
   return {
     register: async () => FAKE_PUSH_TOKEN,
+    dismissNotifications: async () => {},
     onOpen(listener) {
       const unsubscribe = openEvents.subscribe(listener);
       undeliveredAlertIds.splice(0).forEach(openEvents.emit);

@@ -93,3 +93,13 @@ test("sign-out hides the toast of the user's alert", async () => {
 
   expect(screen.queryByText(/Gas leak/)).not.toBeOnTheScreen();
 });
+
+test("sign-out dismisses the delivered notifications", async () => {
+  const { dependencies, launchSignedIn } = createTestApp();
+  jest.spyOn(dependencies.push, "dismissNotifications");
+  await launchSignedIn();
+
+  await signOut();
+
+  expect(dependencies.push.dismissNotifications).toHaveBeenCalledTimes(1);
+});

@@ -61,6 +61,7 @@ export function signOut(): AppThunk {
     await Promise.all([
       enqueueRevocation(dependencies.secureStorage, session.tokens.refreshToken),
       dispatch(endSession(null)),
+      dependencies.push.dismissNotifications(),
     ]);
     await sendQueuedRevocations(dependencies);
   };

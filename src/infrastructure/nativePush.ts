@@ -52,5 +52,7 @@ export function createNativePush(): PushService {
       if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },
+
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
   };
 }

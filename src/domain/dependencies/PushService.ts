@@ -6,4 +6,6 @@ export interface PushService {
    * Returns a function that unsubscribes.
    */
   onOpen(listener: (alertId: string) => void): () => void;
+  /** Removes delivered notifications from the lock screen and the notification list. */
+  dismissNotifications(): Promise<void>;
 }
