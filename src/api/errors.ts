@@ -19,3 +19,8 @@ export function isAccessError(error: unknown): boolean {
   const status = getErrorStatus(error);
   return status === 403 || status === 404;
 }
+
+/** Returns a query's data, unless the server has since denied access to it. */
+export function getAccessibleData<Data>(query: { data: Data; error: unknown }): Data | undefined {
+  return isAccessError(query.error) ? undefined : query.data;
+}

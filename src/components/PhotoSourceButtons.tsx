@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import type { LocalFile } from "../domain/dependencies/FileStorage";
 import { useDependencies } from "../hooks/useDependencies";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
+import { OPEN_SETTINGS_ACTION } from "./openSettingsAction";
 import { Row } from "./Row";
 
 const SOURCE_BUTTONS = [
@@ -65,7 +66,7 @@ export function PhotoSourceButtons({ maxCount, onPick, onBusyChange }: Props) {
         <Banner
           tone="warning"
           message="Camera permission is needed. You can still use the gallery."
-          action={{ label: "Open Settings", onPress: () => void Linking.openSettings() }}
+          action={OPEN_SETTINGS_ACTION}
         />
       )}
       {error === "pickFailed" && (

@@ -1,5 +1,4 @@
-type Point = { x: number; y: number };
-type Size = { width: number; height: number };
+import type { Point, Size } from "./geometry";
 
 /** `x` and `y` are the offset of the content's centre from the viewport's centre. */
 export type Zoom = Point & { scale: number };

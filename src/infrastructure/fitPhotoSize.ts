@@ -1,4 +1,4 @@
-type Size = { width: number; height: number };
+import type { Size } from "../domain/geometry";
 
 const MAX_SIDE_PX = 1600;
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import type { Camera, Point, Size } from "../map/projection";
+import type { Point, Size } from "../geometry";
+import type { Camera } from "../map/projection";
 import type { Position } from "./LocationService";
 
 export type MapMarker = {

@@ -1,4 +1,5 @@
 import type { Position } from "../dependencies/LocationService";
+import type { Size } from "../geometry";
 import { findCoveredAreas, getDefaultCenter, getMaxTileZoom } from "./coverage";
 import {
   getCameraBounds,
@@ -6,7 +7,6 @@ import {
   unprojectPoint,
   type Bounds,
   type Camera,
-  type Size,
 } from "./projection";
 
 /** The margins of the map, in dp, in which a position would be hidden or its pin cut off. */

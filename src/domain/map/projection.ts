@@ -1,7 +1,6 @@
 import type { Position } from "../dependencies/LocationService";
+import type { Point, Size } from "../geometry";
 
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
 export type Bounds = { west: number; south: number; east: number; north: number };
 /** At `zoom`, the world is `TILE_SIZE * 2 ** zoom` dp wide. */
 export type Camera = { center: Position; zoom: number };

@@ -1,11 +1,11 @@
 import type { Region } from "react-native-maps";
+import type { Size } from "../../domain/geometry";
 import {
   getCameraBounds,
   projectPosition,
   TILE_SIZE,
   unprojectPoint,
   type Camera,
-  type Size,
 } from "../../domain/map/projection";
 
 // Regions work on both platforms, whereas the library's own camera has no zoom on iOS.

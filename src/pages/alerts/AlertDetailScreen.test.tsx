@@ -101,3 +101,13 @@ test("a deep link to another site's alert is restricted", async () => {
 
   expect(await screen.findByText("Not available for your role")).toBeOnTheScreen();
 });
+
+test("offers no action once the alert's site is unassigned", async () => {
+  const { api, socketServer, user } = await launchWithAlert(buildAlert(ACKNOWLEDGED));
+  api.setError("GET /alerts/:id", 404, "not_found");
+
+  await socketServer.emitEvent("user:updated", { id: user.id });
+
+  expect(await screen.findByText("Not available for your role")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Resolve" })).not.toBeOnTheScreen();
+});

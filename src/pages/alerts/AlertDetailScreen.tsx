@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useEffect } from "react";
+import { getAccessibleData } from "../../api/errors";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { CardSkeleton } from "../../components/CardSkeleton";
 import { ListSkeleton } from "../../components/ListSkeleton";
@@ -25,7 +26,7 @@ export function AlertDetailScreen({ route }: StaticScreenProps<{ alertId: string
   const alertQuery = useAlertQuery(alertId);
   const { mutate: markAlertRead } = useMarkAlertReadMutation();
 
-  const alert = alertQuery.data;
+  const alert = getAccessibleData(alertQuery);
   const isUnread = alert !== undefined && !alert.readBy[user.id];
   useEffect(() => {
     if (isUnread) markAlertRead(alertId);

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AlertResponse } from "../../api/generated";
+import { DetailRow } from "../../components/DetailRow";
 import { IconContainer } from "../../components/IconContainer";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
@@ -9,7 +10,6 @@ import { useSiteQuery } from "../../services/siteService";
 import { SPACING } from "../../theme/layout";
 import { formatDayAndTime } from "../../utils/instants";
 import { AlertSummaryCard } from "./AlertSummaryCard";
-import { DetailRow } from "./DetailRow";
 
 type Props = { alert: AlertResponse };
 

@@ -9,7 +9,7 @@ import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useDiaryEntryQuery } from "../../services/diaryService";
 import { SPACING } from "../../theme/layout";
 import { getCalendarDate } from "../../utils/instants";
-import type { SiteTabProps } from "../site/SiteTabProps";
+import type { SiteTabProps } from "../SiteTabProps";
 import { DiaryDateCard } from "./DiaryDateCard";
 import { DiaryEntryCards } from "./DiaryEntryCards";
 

@@ -21,7 +21,7 @@ export function DeleteDocumentAction({ document }: Props) {
 
   function handleDeleted(): void {
     reportSuccess("Document deleted");
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

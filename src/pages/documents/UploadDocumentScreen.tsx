@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
+import { FormCard } from "../../components/FormCard";
 import { FormExitGuard } from "../../components/FormExitGuard";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
@@ -60,7 +60,7 @@ export function UploadDocumentScreen() {
             value={values.docType}
             onChange={(docType) => form.setFieldValue("docType", docType)}
           />
-          <Card style={styles.fields}>
+          <FormCard form={form}>
             <DocumentFileField
               value={values.file}
               error={values.file || submitCount > 0 ? errors.file : undefined}
@@ -79,7 +79,7 @@ export function UploadDocumentScreen() {
               value={values.expiresOn}
               onChange={(expiresOn) => form.setFieldValue("expiresOn", expiresOn)}
             />
-          </Card>
+          </FormCard>
         </View>
       </ScreenScrollView>
       <FormExitGuard
@@ -94,6 +94,5 @@ export function UploadDocumentScreen() {
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.cardGap },
-  fields: { gap: 16 },
   locked: { pointerEvents: "none" },
 });

@@ -1,7 +1,7 @@
 import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { QueryStateView } from "../../components/QueryStateView";
 import { useForecastQuery, useReadingsQuery } from "../../services/environmentService";
-import type { SiteTabProps } from "../site/SiteTabProps";
+import type { SiteTabProps } from "../SiteTabProps";
 import { EnvironmentSkeleton } from "./EnvironmentSkeleton";
 import { SensorReadings } from "./SensorReadings";
 import { SiteForecast } from "./SiteForecast";

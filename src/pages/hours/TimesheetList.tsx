@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { isAccessError } from "../../api/errors";
+import { getAccessibleData } from "../../api/errors";
 import type { TimesheetResponse } from "../../api/generated";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { Card } from "../../components/Card";
@@ -40,7 +40,7 @@ export function TimesheetList<Row extends { id: string }>({
   ...weekProps
 }: Props<Row>) {
   const query = useTimesheetQuery(weekProps.weekStart, siteId);
-  const timesheet = isAccessError(query.error) ? undefined : query.data;
+  const timesheet = getAccessibleData(query);
   const rows = timesheet ? listRows(timesheet) : [];
 
   return (

@@ -1,8 +1,7 @@
 import { View } from "react-native";
 import type { AlertSummary } from "../../api/generated";
-import { IconContainer } from "../../components/IconContainer";
-import { TONE_ICONS } from "../../components/icons";
 import { ListRow } from "../../components/ListRow";
+import { SeverityIcon } from "../../components/SeverityIcon";
 import { ALERT_SOURCE_LABELS, SEVERITIES } from "../../domain/statusLabels";
 import { RADII } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
@@ -20,7 +19,7 @@ export function SiteAlertCard({ alert, formattedTime, onPress }: Props) {
         aria-label={`${label} alert: ${alert.message}, ${subtitle}`}
         title={alert.message}
         subtitle={subtitle}
-        leading={<IconContainer icon={TONE_ICONS[tone]} tone={tone} isFilled />}
+        leading={<SeverityIcon severity={alert.severity} />}
         onPress={onPress}
       />
     </View>

@@ -2,13 +2,9 @@ import { useMemo, useState } from "react";
 import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Position } from "../../domain/dependencies/LocationService";
+import type { Size } from "../../domain/geometry";
 import { fitCamera, getZoomCorrection, isNearCamera } from "../../domain/map/camera";
-import {
-  containsPosition,
-  getCameraBounds,
-  type Camera,
-  type Size,
-} from "../../domain/map/projection";
+import { containsPosition, getCameraBounds, type Camera } from "../../domain/map/projection";
 import { getTabBarBottomOffset, TAB_BAR } from "../../theme/layout";
 
 const SITE_ZOOM = 17;

@@ -3,6 +3,8 @@ import { useFormik } from "formik";
 import { getErrorCode } from "../../api/errors";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { DetailRow } from "../../components/DetailRow";
+import { FormCard } from "../../components/FormCard";
 import { FormExitGuard } from "../../components/FormExitGuard";
 import { ListGroup } from "../../components/ListGroup";
 import { Screen } from "../../components/Screen";
@@ -16,7 +18,6 @@ import { triggerHaptic } from "../../feedback/haptics";
 import { useCurrentUser } from "../../services/CurrentUserProvider";
 import { useEditProfileMutation, type ProfileEdits } from "../../services/profileService";
 import { SPACING } from "../../theme/layout";
-import { DetailRow } from "../alerts/DetailRow";
 import { ProfilePhotoField } from "./ProfilePhotoField";
 
 export function EditProfileScreen() {
@@ -58,7 +59,7 @@ export function EditProfileScreen() {
             onChange={(photo) => form.setFieldValue("photo", photo)}
           />
         </Card>
-        <Card>
+        <FormCard form={form}>
           <TextField
             label="Phone"
             icon="Call"
@@ -69,7 +70,7 @@ export function EditProfileScreen() {
             hint="Supervisors can call you while you’re on site."
             error={form.errors.phone}
           />
-        </Card>
+        </FormCard>
         <SectionTitle title="Managed by your administrator" />
         <ListGroup dividerInset={SPACING.cardPadding}>
           <DetailRow label="Name" value={user.displayName} />

@@ -1,7 +1,7 @@
-import { Linking, StyleSheet, View } from "react-native";
-import { Banner } from "../../components/Banner";
+import { StyleSheet, View } from "react-native";
 import { IconContainer } from "../../components/IconContainer";
 import { ListRow } from "../../components/ListRow";
+import { LocationPermissionBanner } from "../../components/LocationPermissionBanner";
 import { Switch } from "../../components/Switch";
 import { reportFailure } from "../../feedback/actionFeedback";
 import {
@@ -22,11 +22,7 @@ export function LocationSharingRow() {
     <>
       {isPermissionDenied && (
         <View style={styles.banner}>
-          <Banner
-            tone="warning"
-            message="Location permission is needed"
-            action={{ label: "Open Settings", onPress: () => void Linking.openSettings() }}
-          />
+          <LocationPermissionBanner />
         </View>
       )}
       <ListRow

@@ -5,12 +5,12 @@ import { IconContainer } from "../../components/IconContainer";
 import { ListRow } from "../../components/ListRow";
 import { reportFailure } from "../../feedback/actionFeedback";
 import { useAppDispatch } from "../../redux/store";
-import { useUnsentPostCount } from "../../services/postQueue/useUnsentPostCount";
+import { useUnsentPosts } from "../../services/postQueue/useUnsentPosts";
 import { formatCount } from "../../utils/text";
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();
-  const unsentPostCount = useUnsentPostCount();
+  const unsentPostCount = useUnsentPosts().length;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

@@ -6,8 +6,8 @@ import { useSitesQuery } from "../../services/siteService";
 import { OpenAlertsSection } from "../alerts/OpenAlertsSection";
 import { LatestReadingsSection } from "../environment/LatestReadingsSection";
 import { PresenceCard } from "../presence/PresenceCard";
+import type { SiteTabProps } from "../SiteTabProps";
 import { LatestUpdateSection } from "../updates/LatestUpdateSection";
-import type { SiteTabProps } from "./SiteTabProps";
 
 export function OverviewTab({ site }: SiteTabProps) {
   const queryClient = useQueryClient();

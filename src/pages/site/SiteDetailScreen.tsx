@@ -7,8 +7,8 @@ import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenScrollView } from "../../components/ScreenScrollView";
 import { useSiteQuery } from "../../services/siteService";
+import type { SiteTab } from "../SiteTabProps";
 import { SiteStatusLine } from "./SiteStatusLine";
-import type { SiteTab } from "./SiteTabProps";
 import { listSiteTabs } from "./siteTabs";
 
 type Props = StaticScreenProps<{ siteId: string; tab?: SiteTab; sensorId?: string }>;

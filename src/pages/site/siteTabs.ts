@@ -4,9 +4,9 @@ import type { IconName } from "../../components/icons";
 import { EquipmentTab } from "../devices/equipment/EquipmentTab";
 import { DiaryTab } from "../diary/DiaryTab";
 import { EnvironmentTab } from "../environment/EnvironmentTab";
+import type { SiteTab, SiteTabProps } from "../SiteTabProps";
 import { UpdatesTab } from "../updates/UpdatesTab";
 import { OverviewTab } from "./OverviewTab";
-import type { SiteTab, SiteTabProps } from "./SiteTabProps";
 
 type SiteTabDefinition = {
   value: SiteTab;

@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { buildProfile } from "../../../tests/support/builders/coreBuilders";
+import { act, screen } from "@testing-library/react-native";
+import { buildAlert, buildProfile } from "../../../tests/support/builders/coreBuilders";
 import { pressControl, restartApp } from "../../../tests/support/renderApp";
 import { launchFeed, postUpdate, writeDraft } from "../../../tests/support/updatesFeed";
 import { writeStoredSession } from "../../auth/sessionStorage";
@@ -141,4 +141,20 @@ test("reports a photo that cannot be stored", async () => {
   await pressControl("Gallery");
 
   expect(screen.getByText(/Couldn’t add the photo/)).toBeOnTheScreen();
+});
+
+test("New update returns to the form that a notification covered", async () => {
+  const { api, dependencies, site } = await launchFeed();
+  const alert = buildAlert({ siteId: site.id });
+  api.setResponse("GET /alerts/:id", alert);
+  await writeDraft("Guard rail missing");
+  await act(async () => dependencies.push.emitOpen(alert.id));
+  await pressControl(/^Site/);
+  await pressControl("Updates", "tab");
+
+  await pressControl("New update");
+  await pressControl("Post update");
+
+  expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  expect(screen.queryByText("Post update", { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

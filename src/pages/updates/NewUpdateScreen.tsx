@@ -17,7 +17,9 @@ export function NewUpdateScreen({ route }: StaticScreenProps<DraftSite>) {
     <ScreenHeader title="New update" subtitle={route.params.siteName} onClose={navigation.goBack} />
   );
 
-  if (isRestored) return <NewUpdateForm header={header} site={route.params} />;
+  if (isRestored) {
+    return <NewUpdateForm key={route.params.siteId} header={header} site={route.params} />;
+  }
   return (
     <Screen header={header}>
       <ScreenScrollView>

@@ -1,15 +1,14 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FlatList } from "react-native-gesture-handler";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { DarkScreenTheme } from "../../components/DarkScreenTheme";
 import { IconButton } from "../../components/IconButton";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ZoomableView } from "../../components/ZoomableView";
 import { DARK_COLORS } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
-import { ThemeProvider } from "../../theme/ThemeProvider";
 import { Photo } from "./Photo";
 import type { PhotoSource } from "./photoSources";
 
@@ -30,8 +29,7 @@ export function PhotoViewerScreen({ route }: Props) {
   }
 
   return (
-    <ThemeProvider colorScheme="dark">
-      <StatusBar style="light" />
+    <DarkScreenTheme>
       <SafeAreaView style={styles.screen}>
         <ScreenHeader
           title={`Photo ${currentIndex + 1} of ${photos.length}`}
@@ -84,7 +82,7 @@ export function PhotoViewerScreen({ route }: Props) {
           </View>
         )}
       </SafeAreaView>
-    </ThemeProvider>
+    </DarkScreenTheme>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
-import { isAccessError } from "../../api/errors";
+import { getAccessibleData } from "../../api/errors";
 import type { CommentResponse } from "../../api/generated";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { CardSkeleton } from "../../components/CardSkeleton";
@@ -18,7 +18,7 @@ export function UpdateDetailScreen({ route }: StaticScreenProps<{ updateId: stri
   const navigation = useNavigation();
   const updateQuery = useUpdateQuery(updateId);
   const listRef = useRef<FlashListRef<CommentResponse>>(null);
-  const canComment = updateQuery.data !== undefined && !isAccessError(updateQuery.error);
+  const canComment = getAccessibleData(updateQuery) !== undefined;
   // The new comment's row is rendered by the next frame.
   const scrollToEnd = () =>
     requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: false }));

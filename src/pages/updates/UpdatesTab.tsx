@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
-import { isAccessError } from "../../api/errors";
+import { getAccessibleData } from "../../api/errors";
 import { Button } from "../../components/Button";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { CardSkeleton } from "../../components/CardSkeleton";
@@ -13,7 +13,7 @@ import { ScreenList } from "../../components/ScreenList";
 import { loadNextPage } from "../../services/queryCache/pagedQueries";
 import { useUpdatesQuery } from "../../services/updateService";
 import { SPACING } from "../../theme/layout";
-import type { SiteTabProps } from "../site/SiteTabProps";
+import type { SiteTabProps } from "../SiteTabProps";
 import { NO_UPDATES_STATE } from "./emptyStates";
 import { UnsentPostCard } from "./UnsentPostCard";
 import { UpdateCard } from "./UpdateCard";
@@ -22,13 +22,19 @@ import { useFeedPosts } from "./useFeedPosts";
 export function UpdatesTab({ site }: SiteTabProps) {
   const navigation = useNavigation();
   const updatesQuery = useUpdatesQuery(site.id);
-  const posts = useFeedPosts(site.id, isAccessError(updatesQuery.error) ? [] : updatesQuery.data);
+  const posts = useFeedPosts(site.id, getAccessibleData(updatesQuery));
   const listRef = useRef<FlashListRef<(typeof posts)[number]>>(null);
   const newestUnsentId = posts.find((post) => post.syncState !== "sent")?.id;
 
   useEffect(() => {
     if (newestUnsentId) listRef.current?.scrollToTop();
   }, [newestUnsentId]);
+
+  function openForm(): void {
+    const params = { siteId: site.id, siteName: site.name, siteTimezone: site.timezone };
+    // `pop` returns to an open form. A second one could discard the post that the first queued.
+    navigation.navigate("NewUpdate", params, { pop: true });
+  }
 
   return (
     <>
@@ -69,18 +75,7 @@ export function UpdatesTab({ site }: SiteTabProps) {
         }
       />
       <ScreenFooter>
-        <Button
-          label="New update"
-          variant="accent"
-          icon="Camera"
-          onPress={() =>
-            navigation.navigate("NewUpdate", {
-              siteId: site.id,
-              siteName: site.name,
-              siteTimezone: site.timezone,
-            })
-          }
-        />
+        <Button label="New update" variant="accent" icon="Camera" onPress={openForm} />
       </ScreenFooter>
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { isAccessError } from "../../../api/errors";
+import { getAccessibleData } from "../../../api/errors";
 import { CachedDataBanner } from "../../../components/CachedDataBanner";
 import { CardSkeleton } from "../../../components/CardSkeleton";
 import { IconButton } from "../../../components/IconButton";
@@ -20,7 +20,7 @@ export function DeviceDetailScreen({ route }: StaticScreenProps<{ deviceId: stri
   const navigation = useNavigation();
   const deviceQuery = useDeviceQuery(deviceId);
   const eventsQuery = useDeviceEventsQuery(deviceId);
-  const device = isAccessError(deviceQuery.error) ? undefined : deviceQuery.data;
+  const device = getAccessibleData(deviceQuery);
 
   return (
     <Screen

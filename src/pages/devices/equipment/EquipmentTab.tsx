@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { DeviceStatus } from "../../../api/generated";
 import { CachedDataBanner } from "../../../components/CachedDataBanner";
 import { useDevicesQuery, useEquipmentCountsQuery } from "../../../services/deviceService";
-import type { SiteTabProps } from "../../site/SiteTabProps";
+import type { SiteTabProps } from "../../SiteTabProps";
 import { DeviceList } from "../common/DeviceList";
 import { DeviceStatusFilter } from "../common/DeviceStatusFilter";
 

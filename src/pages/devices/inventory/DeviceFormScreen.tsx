@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { DeviceResponse } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
+import { FormCard } from "../../../components/FormCard";
 import { FormExitGuard } from "../../../components/FormExitGuard";
 import { IconButton } from "../../../components/IconButton";
 import { Row } from "../../../components/Row";
@@ -15,7 +16,6 @@ import { createStylesHook } from "../../../theme/createStylesHook";
 import { SPACING } from "../../../theme/layout";
 import { CODE_INPUT_PROPS } from "../common/codeInputProps";
 import { COMMON_DEVICE_TYPES } from "../common/deviceLabels";
-import { FormCard } from "../common/FormCard";
 import { useDeviceForm } from "./useDeviceForm";
 
 type Props = StaticScreenProps<{ device?: DeviceResponse; scannedTag?: string }>;

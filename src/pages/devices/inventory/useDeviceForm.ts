@@ -2,9 +2,9 @@ import { useFormik } from "formik";
 import { object } from "yup";
 import type { DeviceItem, DeviceResponse } from "../../../api/generated";
 import { reportSuccess } from "../../../feedback/actionFeedback";
+import { createFailureHandler } from "../../../feedback/createFailureHandler";
 import { useSaveDeviceMutation } from "../../../services/deviceService";
 import { createTextSchema } from "../../../utils/createTextSchema";
-import { createFailureHandler } from "../common/createFailureHandler";
 
 const DEVICE_SCHEMA = object({
   assetTag: createTextSchema({

@@ -3,16 +3,16 @@ import { useFormik } from "formik";
 import { mixed, object } from "yup";
 import type { DeviceResponse, UserSummary } from "../../../api/generated";
 import { Button } from "../../../components/Button";
+import { FormCard } from "../../../components/FormCard";
 import { FormExitGuard } from "../../../components/FormExitGuard";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { TextField } from "../../../components/TextField";
 import { reportSuccess } from "../../../feedback/actionFeedback";
+import { createFailureHandler } from "../../../feedback/createFailureHandler";
 import { useCreateHandoverMutation } from "../../../services/handoverService";
 import { createTextSchema } from "../../../utils/createTextSchema";
-import { createFailureHandler } from "../common/createFailureHandler";
-import { FormCard } from "../common/FormCard";
 import { HeldDeviceField } from "./HeldDeviceField";
 import { RecipientField } from "./RecipientField";
 

@@ -1,13 +1,12 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { DarkScreenTheme } from "../../../components/DarkScreenTheme";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { triggerHaptic } from "../../../feedback/haptics";
-import { ThemeProvider } from "../../../theme/ThemeProvider";
 import { createScanFilter } from "./createScanFilter";
 import { TypeTagAction } from "./TypeTagAction";
 import { Viewfinder } from "./Viewfinder";
@@ -23,7 +22,6 @@ type Props = {
 
 export function ScannerLayout({ onAssetTag, isPaused, controls, children }: Props) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isNewScan] = useState(createScanFilter);
 
@@ -35,8 +33,7 @@ export function ScannerLayout({ onAssetTag, isPaused, controls, children }: Prop
   }
 
   return (
-    <ThemeProvider colorScheme="dark">
-      {isFocused && <StatusBar style="light" />}
+    <DarkScreenTheme>
       <Screen
         header={
           <ScreenHeader
@@ -62,7 +59,7 @@ export function ScannerLayout({ onAssetTag, isPaused, controls, children }: Prop
           {children}
         </ScreenScrollView>
       </Screen>
-    </ThemeProvider>
+    </DarkScreenTheme>
   );
 }
 

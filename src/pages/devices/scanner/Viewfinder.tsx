@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { OPEN_SETTINGS_ACTION } from "../../../components/openSettingsAction";
 import { StateMessage } from "../../../components/StateMessage";
 import type { ScannerViewProps } from "../../../domain/dependencies/BarcodeScanner";
 import { useDependencies } from "../../../hooks/useDependencies";
@@ -28,7 +29,7 @@ export function Viewfinder(scannerProps: ScannerViewProps) {
           icon="Camera"
           title="Camera permission is needed"
           message="Allow the camera to scan labels, or type the asset tag."
-          action={{ label: "Open Settings", onPress: () => void Linking.openSettings() }}
+          action={OPEN_SETTINGS_ACTION}
         />
       </View>
     );

@@ -1,7 +1,8 @@
 import Supercluster from "supercluster";
 import type { SiteStatus } from "../../../api/generated";
 import type { Position } from "../../../domain/dependencies/LocationService";
-import { getCameraBounds, TILE_SIZE, type Camera, type Size } from "../../../domain/map/projection";
+import type { Size } from "../../../domain/geometry";
+import { getCameraBounds, TILE_SIZE, type Camera } from "../../../domain/map/projection";
 import type { SiteLocation } from "../../../services/siteService";
 import { compareStatuses } from "../siteOrder";
 

@@ -1,8 +1,8 @@
 import { Keyboard } from "react-native";
-import { getErrorMessage } from "../../../api/errorMessages";
-import { getErrorCode } from "../../../api/errors";
-import { reportFailure } from "../../../feedback/actionFeedback";
-import { triggerHaptic } from "../../../feedback/haptics";
+import { getErrorMessage } from "../api/errorMessages";
+import { getErrorCode } from "../api/errors";
+import { reportFailure } from "./actionFeedback";
+import { triggerHaptic } from "./haptics";
 
 /** Shows a failure below the form field that its error code concerns, or else in a toast. */
 export function createFailureHandler(

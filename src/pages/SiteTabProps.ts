@@ -1,4 +1,4 @@
-import type { SiteResponse } from "../../api/generated";
+import type { SiteResponse } from "../api/generated";
 
 export type SiteTab = "overview" | "updates" | "diary" | "environment" | "equipment";
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Card } from "../../../components/Card";
-import { Shake } from "../../../components/Shake";
+import { Card } from "./Card";
+import { Shake } from "./Shake";
 
 type Props = {
   form: { submitCount: number; isSubmitting: boolean; isValid: boolean };

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../components/Icon";
-import { SpringPressable } from "../../components/SpringPressable";
-import { Text } from "../../components/Text";
-import { MIN_TOUCH_TARGET, SPACING } from "../../theme/layout";
+import { MIN_TOUCH_TARGET, SPACING } from "../theme/layout";
+import { Icon } from "./Icon";
+import { SpringPressable } from "./SpringPressable";
+import { Text } from "./Text";
 
 type Props = { label: string; value: string; onPress?: () => void };
 

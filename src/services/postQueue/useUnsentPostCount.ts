@@ -1,5 +1,0 @@
-import { useUnsentPosts } from "./useUnsentPosts";
-
-export function useUnsentPostCount(): number {
-  return useUnsentPosts().length;
-}
