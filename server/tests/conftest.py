@@ -1,6 +1,5 @@
 import httpx
 import pytest
-from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.mail_sink import MailSink
@@ -9,7 +8,6 @@ from sitewarden.api_keys.models import ApiKeyScope
 from sitewarden.auth.sessions import start_session
 from sitewarden.clock import get_current_time
 from sitewarden.config import Settings
-from sitewarden.database import Base
 from sitewarden.main import create_app
 from sitewarden.users.models import Role
 from tests.support.factories import (
@@ -17,12 +15,17 @@ from tests.support.factories import (
     create_api_key_headers,
     create_site,
     create_user,
+    delete_all_records,
 )
 
 pytest_plugins = [
+    # First, because pytest must register a plugin before another one imports it.
+    "tests.support.sockets",
     "tests.support.commands",
     "tests.support.device_fixtures",
-    "tests.support.sockets",
+    "tests.support.processes",
+    "tests.support.push",
+    "tests.support.scenario",
 ]
 
 
@@ -41,19 +44,24 @@ def mailbox(mail_sink):
 
 
 @pytest.fixture(scope="session")
-def settings(mail_sink, tmp_path_factory):
-    with create_temporary_database() as database_url:
-        yield Settings(
-            database_url=database_url,
-            secret_key="test-secret-key-of-at-least-32-characters",
-            media_directory=tmp_path_factory.mktemp("media"),
-            smtp_host=LOOPBACK_HOST,
-            smtp_port=mail_sink.port,
-            smtp_security="none",
-            smtp_username=None,
-            mail_from="sitewarden@example.com",
-            push_gateway_url=None,
-        )
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, mail_sink, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-of-at-least-32-characters",
+        media_directory=tmp_path_factory.mktemp("media"),
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=mail_sink.port,
+        smtp_security="none",
+        smtp_username=None,
+        mail_from="sitewarden@example.com",
+        push_gateway_url=None,
+    )
 
 
 @pytest.fixture(scope="session")
@@ -66,9 +74,7 @@ async def app(settings):
 @pytest.fixture
 async def session_factory(app):
     """Opens sessions on a database that is emptied before each test."""
-    tables = reversed(Base.metadata.sorted_tables)
-    async with app.state.session_factory.begin() as session:
-        await session.execute(text("; ".join(f"DELETE FROM {table.name}" for table in tables)))
+    await delete_all_records(app.state.session_factory)
     return app.state.session_factory
 
 

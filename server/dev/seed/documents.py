@@ -6,9 +6,9 @@ from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.demo_files import load_demo_items
+from dev.seed.media import store_media
 from dev.seed.organization import SeedContext
 from sitewarden.documents.models import DocumentType, ProfileDocument
-from sitewarden.media.service import store_media
 from sitewarden.schemas import RequestModel
 from sitewarden.users.models import User
 

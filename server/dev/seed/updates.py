@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.paths import DEMO_DATA_DIRECTORY
 from dev.seed.demo_files import load_demo_items
+from dev.seed.media import store_media
 from dev.seed.organization import SeedContext
-from sitewarden.media.service import store_media
 from sitewarden.schemas import RequestModel
 from sitewarden.updates.models import Comment, Update, UpdateCategory, UpdatePhoto
 

@@ -6,12 +6,12 @@ from typing import Annotated, Any, Generic, Self
 from uuid import UUID, uuid4
 
 from pydantic import Field
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.orm.interfaces import ORMOption
 
-from sitewarden.database import Record, match_any
+from sitewarden.database import Record, acquire_named_lock, match_any
 from sitewarden.errors import FieldError, InvalidFieldsError
 from sitewarden.schemas import Item, RequestModel, ResponseModel
 
@@ -73,7 +73,7 @@ class UpsertResult:
 
 async def lock_batch_writes(session: AsyncSession, model: type[Record]) -> None:
     """Blocks other batch writes to `model` until the transaction ends. The lock is reentrant."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(model.__tablename__))))
+    await acquire_named_lock(session, model.__tablename__)
 
 
 async def resolve_external_ids(

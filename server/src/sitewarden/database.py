@@ -16,8 +16,10 @@ from sqlalchemy import (
     MetaData,
     Text,
     any_,
+    func,
     literal,
     make_url,
+    select,
 )
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -30,6 +32,13 @@ from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mappe
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# With the system's defaults, a connection waits for hours on a host that vanished.
+TIMEOUT_OPTIONS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -76,7 +85,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={**TIMEOUT_OPTIONS, "options": "-c timezone=UTC"},
         hide_parameters=True,
     )
 
@@ -100,6 +109,13 @@ def build_libpq_url(database_url: str) -> str:
     return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
-def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+async def acquire_named_lock(session: AsyncSession, name: str) -> None:
+    """Blocks others that acquire `name` until the transaction ends. The lock is reentrant."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))
+
+
+def match_any(
+    column: InstrumentedAttribute[Any] | ColumnElement[Any], values: Iterable[object]
+) -> ColumnElement[bool]:
     """Like `column.in_(values)`, with one array parameter; PostgreSQL allows only 65,535."""
     return column == any_(literal(list(set(values)), ARRAY(column.type)))

@@ -9,12 +9,23 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from sitewarden.errors import DomainError, FieldError, InvalidFieldsError, ServiceUnavailableError
+from sitewarden.errors import (
+    ContentTooLargeError,
+    DomainError,
+    FieldError,
+    InvalidFieldsError,
+    NotFoundError,
+    ServiceUnavailableError,
+)
 from sitewarden.schemas import ResponseModel
 
 logger = structlog.get_logger()
 
-HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "content_too_large"}
+HTTP_ERROR_CODES = {
+    404: NotFoundError.code,
+    405: "method_not_allowed",
+    413: ContentTooLargeError.code,
+}
 
 
 class ErrorResponse(ResponseModel):
@@ -70,4 +81,5 @@ def _build_field_error(location: Sequence[str | int], message: str) -> FieldErro
 def _build_response(
     status: int, body: ErrorResponse, headers: Mapping[str, str] | None = None
 ) -> Response:
-    return Response(body.model_dump_json(exclude_none=True), status, headers, "application/json")
+    content = body.model_dump_json(exclude_defaults=True)
+    return Response(content, status, headers, "application/json")

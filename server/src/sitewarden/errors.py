@@ -46,6 +46,11 @@ class ConflictError(DomainError):
     code = "conflict"
 
 
+class ContentTooLargeError(DomainError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "content_too_large"
+
+
 class InvalidInputError(DomainError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_input"

@@ -5,9 +5,9 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from sitewarden.admin.application import mount_back_office
+from sitewarden.body_limit import BodyLimitMiddleware
 from sitewarden.config import Settings
 from sitewarden.database import create_database_engine, create_session_factory
 from sitewarden.error_handlers import ErrorResponse, register_error_handlers
@@ -37,7 +37,7 @@ def create_api() -> FastAPI:
         app.include_router(router)
     document_live_events(app, EVENT_SOURCES)
     register_error_handlers(app)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(RequestLogMiddleware)
     return app
 

@@ -3,10 +3,20 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints, model_validator
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 Item = TypeVar("Item")
+
+MAX_FIELD_COUNT = 50
+MIN_FLOAT_MAGNITUDE = 1e-12
+
+
+def flush_to_zero(value: float) -> float:
+    """PostgreSQL raises an underflow error when it computes with a number too close to 0."""
+    return 0.0 if abs(value) < MIN_FLOAT_MAGNITUDE else value
+
 
 # Trimmed text without NUL, which PostgreSQL cannot store. Length limits count code points.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
@@ -32,6 +42,15 @@ class RequestModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, validate_by_name=True, extra="forbid", allow_inf_nan=False
     )
+
+    @model_validator(mode="before")
+    @classmethod
+    def limit_field_count(cls, data: object) -> object:
+        """Each unknown field gets an error of its own, and a body can hold 400,000 of them."""
+        if isinstance(data, dict) and len(data) > MAX_FIELD_COUNT:
+            message = "Input should have at most {max_count} fields"
+            raise PydanticCustomError("field_count", message, {"max_count": MAX_FIELD_COUNT})
+        return data
 
 
 class QueryModel(RequestModel):

@@ -85,3 +85,19 @@ async def test_sensor_silent_for_days_is_not_source(create_source, fetch_forecas
     advance_time(timedelta(days=4))
 
     assert await fetch_forecast() == EMPTY_FORECAST
+
+
+@pytest.mark.parametrize(("lat", "value"), [(0.1, 1e-60), (5e-324, 0)])
+async def test_numbers_next_to_zero_do_not_underflow(
+    client, session, site, supervisor_headers, back_office_headers, lat, value
+):
+    site.lat = 0.2
+    source_site = await create_site(session)
+    item = {"externalId": source_site.external_id, "name": "Equator", "timezone": "UTC"}
+    body = {"items": [item | {"lat": lat, "lng": site.lng}]}
+    await client.put("/integration/sites", json=body, headers=back_office_headers)
+    await save_readings(session, [build_reading(await create_sensor(session, source_site), value)])
+
+    response = await client.get(f"/sites/{site.id}/forecast", headers=supervisor_headers)
+
+    assert {point["value"] for point in response.json()["items"][0]["series"]} == {0}

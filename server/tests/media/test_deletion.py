@@ -1,4 +1,6 @@
+import os
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
@@ -6,7 +8,7 @@ from sqlalchemy import select
 from sitewarden.media.models import MediaFile
 from sitewarden.media.service import delete_unreferenced_media, lock_own_uploads
 from sitewarden.media.tasks import delete_expired_uploads
-from tests.support.media import create_media_file, list_stored_files
+from tests.support.media import create_media_file, encode_image, list_stored_files, post_media
 from tests.support.updates import create_update
 
 
@@ -28,6 +30,21 @@ async def test_task_deletes_upload_unreferenced_for_7_days(
 
     assert not is_on_disk(settings, photo)
     assert await session.scalar(select(MediaFile)) is None
+
+
+async def test_task_deletes_files_of_interrupted_upload(
+    client, session_factory, settings, worker_headers, advance_time, monkeypatch
+):
+    initial_files = list_stored_files(settings)
+    # The third call follows the complete image and precedes the rename of its thumbnail.
+    monkeypatch.setattr(os, "fsync", Mock(side_effect=[None, None, MemoryError]))
+    with pytest.raises(MemoryError):
+        await post_media(client, worker_headers, encode_image())
+    advance_time(timedelta(days=8))
+
+    await delete_expired_uploads(session_factory, settings)
+
+    assert list_stored_files(settings) == initial_files
 
 
 async def test_task_keeps_newer_upload(session_factory, settings, photo, advance_time):

@@ -4,9 +4,12 @@ import pytest
 from sqlalchemy import select
 
 from sitewarden.auth.models import AuthSession
+from sitewarden.batches import lock_batch_writes
 from sitewarden.locations.models import LocationPing
+from sitewarden.users.models import User
 from tests.support.factories import save_record
 from tests.support.media import PDF_CONTENT, create_media_file, list_stored_files
+from tests.support.sockets import TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -126,3 +129,13 @@ async def test_push_token_belongs_to_the_callers_sign_in(
     await patch_profile(pushToken="device-token")
 
     assert set(await session.scalars(select(AuthSession.push_token))) == {"device-token", None}
+
+
+async def test_push_token_does_not_share_the_lock_of_a_table(client, session, worker_headers):
+    await lock_batch_writes(session, User)
+    body = {"pushToken": User.__tablename__}
+
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        response = await client.patch("/me", json=body, headers=worker_headers)
+
+    assert response.status_code == 200

@@ -4,6 +4,10 @@ import pytest
 from sqlalchemy import select
 
 from sitewarden.sites.models import Site
+from sitewarden.sites.schemas import SiteItem
+from sitewarden.sites.service import upsert_sites
+from tests.support.locks import wait_for_blocked_transaction
+from tests.support.timesheets import create_entry, request_timesheet
 
 SITE_ITEM = {"externalId": "S-1", "name": "Quay", "lat": 60, "lng": 24, "timezone": "Europe/Oslo"}
 
@@ -58,3 +62,24 @@ async def test_concurrent_upserts_create_one_site(put_sites):
     responses = await asyncio.gather(*(put_sites({}) for _ in range(3)))
 
     assert len({response.json()["items"][0]["id"] for response in responses}) == 1
+
+
+@pytest.mark.parametrize("timezone", ["localtime", "Factory"])
+async def test_pseudo_time_zone_is_rejected(put_sites, timezone):
+    assert (await put_sites({"timezone": timezone})).status_code == 422
+
+
+async def test_entry_dates_follow_the_last_of_two_concurrent_time_zone_changes(
+    client, session, site, worker, worker_headers, put_sites
+):
+    await create_entry(session, worker, site, "2026-05-12 01:00", "2026-05-12 09:00")
+    item = SITE_ITEM | {"externalId": site.external_id}
+
+    await upsert_sites(session, [SiteItem(**item | {"timezone": "America/New_York"})])
+    request = asyncio.create_task(put_sites(item | {"timezone": "Europe/Helsinki"}))
+    await wait_for_blocked_transaction(session)
+    await session.commit()
+    await request
+
+    [entry] = (await request_timesheet(client, worker_headers)).json()["items"]
+    assert entry["date"] == "2026-05-12"

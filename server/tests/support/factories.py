@@ -2,9 +2,12 @@
 
 from uuid import uuid4
 
+from sqlalchemy import text
+
 from sitewarden.alerts.models import Alert, AlertSource, AlertState, Severity
 from sitewarden.api_keys.service import create_api_key
 from sitewarden.clock import get_current_time
+from sitewarden.database import Base
 from sitewarden.sites.models import Site
 from sitewarden.users.models import Role, User
 
@@ -13,6 +16,12 @@ async def save_record(session, record):
     session.add(record)
     await session.commit()
     return record
+
+
+async def delete_all_records(session_factory):
+    tables = reversed(Base.metadata.sorted_tables)
+    async with session_factory.begin() as session:
+        await session.execute(text("; ".join(f"DELETE FROM {table.name}" for table in tables)))
 
 
 async def create_site(session, **overrides):

@@ -2,7 +2,7 @@ from io import BytesIO
 
 from PIL import Image
 
-from sitewarden.media.service import store_media
+from dev.seed.media import store_media
 
 PDF_CONTENT = b"%PDF-1.7\n"
 

@@ -11,7 +11,7 @@ from dev.ports import LOOPBACK_HOST, find_free_port
 from sitewarden.main import create_app
 from sitewarden.realtime.events import EventName, publish_events
 
-TIMEOUT_SECONDS = 20
+TIMEOUT_SECONDS = 60
 
 
 async def wait_until(predicate):

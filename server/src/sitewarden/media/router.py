@@ -5,14 +5,14 @@ from http import HTTPStatus
 from typing import Any, BinaryIO
 
 import structlog
-from fastapi import APIRouter, HTTPException, Request
+from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
 
 from sitewarden.auth.dependencies import CurrentCaller
 from sitewarden.dependencies import AppSettings, DatabaseSession
-from sitewarden.errors import DomainError, FieldError, InvalidFieldsError
+from sitewarden.errors import ContentTooLargeError, DomainError, FieldError, InvalidFieldsError
 from sitewarden.media import queries, service
 from sitewarden.media.schemas import MediaSize, UploadResponse
 from sitewarden.media.storage import get_file_location
@@ -56,12 +56,10 @@ async def create_media(
 ) -> UploadResponse:
     # Returns the connection that authenticated the caller to the pool while the body arrives.
     await session.commit()
+    session_factory = request.app.state.session_factory
     try:
-        async with (
-            _receive_file(request) as source,
-            request.app.state.session_factory.begin() as upload_session,
-        ):
-            media_file = await service.store_media(upload_session, settings, caller.id, source)
+        async with _receive_file(request) as source:
+            media_file = await service.store_upload(session_factory, settings, caller.id, source)
     except ClientDisconnect as error:
         raise DomainError("The client disconnected before the end of the body.") from error
     except OSError as error:
@@ -104,5 +102,5 @@ async def _receive_file(request: Request) -> AsyncIterator[BinaryIO]:
             raise InvalidFieldsError([FieldError(None, "file", "Input should be a file")])
         if file.size and file.size > MAX_UPLOAD_BYTES:
             message = f"file has {file.size:,} bytes; the limit is {MAX_UPLOAD_BYTES:,}."
-            raise HTTPException(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, message)
+            raise ContentTooLargeError(message)
         yield file.file

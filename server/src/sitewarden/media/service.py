@@ -10,7 +10,7 @@ from sqlalchemy import delete, event, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.config import Settings
-from sitewarden.database import match_any
+from sitewarden.database import SessionFactory, match_any
 from sitewarden.errors import InvalidInputError
 from sitewarden.media.conversion import convert_file
 from sitewarden.media.models import MediaFile
@@ -30,10 +30,21 @@ class MediaNotImageError(InvalidInputError):
     code = "media_not_image"
 
 
-async def store_media(
-    session: AsyncSession, settings: Settings, uploader_id: UUID, source: BinaryIO
+async def store_upload(
+    session_factory: SessionFactory, settings: Settings, uploader_id: UUID, source: BinaryIO
 ) -> MediaFile:
-    """Converts and stores `source`. A new `session` takes no connection during the conversion."""
+    """Commits the row first, so that its expiry removes whatever an interrupted write left."""
+    media_file, contents = await prepare_upload(uploader_id, source)
+    async with session_factory.begin() as session:
+        session.add(media_file)
+    await asyncio.to_thread(write_files, settings.media_directory, media_file.path, contents)
+    return media_file
+
+
+async def prepare_upload(
+    uploader_id: UUID, source: BinaryIO
+) -> tuple[MediaFile, dict[MediaSize, bytes]]:
+    """Converts `source`, and returns its unsaved row and its content in each size."""
     converted_file = await asyncio.wrap_future(conversion_executor.submit(convert_file, source))
     media_file = MediaFile(
         path=f"{uuid4().hex}.{converted_file.extension}",
@@ -41,12 +52,7 @@ async def store_media(
         content_type=converted_file.content_type,
         size_bytes=len(converted_file.contents[MediaSize.FULL]),
     )
-    session.add(media_file)
-    await session.flush()
-    await asyncio.to_thread(
-        write_files, settings.media_directory, media_file.path, converted_file.contents
-    )
-    return media_file
+    return media_file, converted_file.contents
 
 
 async def lock_own_uploads(

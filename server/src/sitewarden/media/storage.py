@@ -6,6 +6,8 @@ from pathlib import Path
 
 from sitewarden.media.schemas import MediaSize
 
+TEMPORARY_SUFFIX = ".partial"
+
 
 def get_file_location(media_directory: Path, path: str, size: MediaSize) -> Path:
     # `path` starts with random hexadecimal digits, which spread files over 256 directories.
@@ -25,20 +27,19 @@ def write_files(media_directory: Path, path: str, contents: Mapping[MediaSize, b
 def remove_files(media_directory: Path, paths: Iterable[str]) -> None:
     for path in paths:
         for size in MediaSize:
-            get_file_location(media_directory, path, size).unlink(missing_ok=True)
+            location = get_file_location(media_directory, path, size)
+            location.unlink(missing_ok=True)
+            location.with_suffix(TEMPORARY_SUFFIX).unlink(missing_ok=True)
 
 
 def _write_atomically(location: Path, content: bytes) -> None:
     location.parent.mkdir(parents=True, exist_ok=True)
-    temporary_location = location.with_suffix(".partial")
-    try:
-        with temporary_location.open("wb") as file:
-            file.write(content)
-            file.flush()
-            os.fsync(file)
-        temporary_location.replace(location)
-    finally:
-        temporary_location.unlink(missing_ok=True)
+    temporary_location = location.with_suffix(TEMPORARY_SUFFIX)
+    with temporary_location.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file)
+    temporary_location.replace(location)
     _sync_directory(location.parent)
 
 

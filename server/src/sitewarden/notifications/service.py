@@ -1,15 +1,16 @@
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.table import Caller
 from sitewarden.auth.models import AuthSession
+from sitewarden.database import acquire_named_lock
 
 
 async def set_push_token(session: AsyncSession, caller: Caller, token: str | None) -> None:
     """Moves `token` to the caller's sign-in from any other. None removes the caller's token."""
     if token is not None:
         # Concurrent registrations of one token would otherwise violate its unique constraint.
-        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(token))))
+        await acquire_named_lock(session, f"push-token:{token}")
         await session.execute(
             update(AuthSession).where(AuthSession.push_token == token).values(push_token=None)
         )

@@ -8,7 +8,7 @@ import psycopg
 import structlog
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from sitewarden.database import CONNECT_TIMEOUT_SECONDS, build_libpq_url
+from sitewarden.database import TIMEOUT_OPTIONS, build_libpq_url
 from sitewarden.realtime.events import CHANNEL, Notification
 from sitewarden.realtime.gateway import SocketGateway
 
@@ -58,9 +58,5 @@ async def _open_connection(database_url: str) -> psycopg.AsyncConnection:
         build_libpq_url(database_url),
         autocommit=True,
         application_name=APPLICATION_NAME,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # The connection only reads, so keepalive probes are what detects an unreachable server.
-        keepalives_idle=10,
-        keepalives_interval=5,
-        keepalives_count=3,
+        **TIMEOUT_OPTIONS,
     )

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
 from sitewarden.realtime.events import EventName, publish_events
+from sitewarden.schemas import flush_to_zero
 from sitewarden.sensors.alarms import raise_threshold_alerts
 from sitewarden.sensors.history import SENSOR_IDS, Reading, store_readings
 from sitewarden.sensors.metrics import METRICS, STALE_READING_AGE
@@ -96,7 +97,7 @@ def _validate_item(
     if item.at > now + MAX_CLOCK_SKEW:
         return RejectionCode.FUTURE_TIME
     # PostgreSQL rejects an offset of 16 hours or more.
-    return Reading(sensor["id"], item.at.astimezone(UTC), item.value)
+    return Reading(sensor["id"], item.at.astimezone(UTC), flush_to_zero(item.value))
 
 
 async def _update_latest_readings(

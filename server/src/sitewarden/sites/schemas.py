@@ -8,11 +8,15 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from sitewarden.alerts.schemas import AlertSummary
-from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, ShortText
+from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, ShortText, flush_to_zero
 from sitewarden.sensors.schemas import LatestReading
 from sitewarden.sites.models import Feature
 
-get_timezone_names = cache(available_timezones)
+
+@cache
+def get_timezone_names() -> set[str]:
+    # These two files of the zone database are not zones, and phones cannot resolve them.
+    return available_timezones() - {"Factory", "localtime"}
 
 
 def validate_timezone(name: str) -> str:
@@ -27,8 +31,8 @@ def normalize_features(features: list[Feature]) -> list[Feature]:
     return [feature for feature in Feature if feature in features]
 
 
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(flush_to_zero)]
+Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(flush_to_zero)]
 
 
 class SiteStatus(StrEnum):

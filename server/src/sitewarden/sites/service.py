@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sitewarden.batches import BatchValidator, UpsertResult, upsert_records
+from sitewarden.batches import BatchValidator, UpsertResult, lock_batch_writes, upsert_records
 from sitewarden.realtime.events import EventName, publish_events
 from sitewarden.sites.models import Site
 from sitewarden.sites.schemas import SiteItem
@@ -15,6 +15,7 @@ async def upsert_sites(session: AsyncSession, items: Sequence[SiteItem]) -> Upse
     validator.check_unique("externalId", [item.external_id for item in items])
     validator.raise_errors()
 
+    await lock_batch_writes(session, Site)
     stored_timezones = dict((await session.execute(select(Site.id, Site.timezone))).all())
     rows = [item.model_dump(exclude_unset=True) for item in items]
     result = await upsert_records(session, Site, rows)

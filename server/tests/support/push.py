@@ -18,6 +18,9 @@ class PushGateway:
     def list_messages(self):
         return [message for request in self.accepted_requests for message in request]
 
+    def list_texts(self):
+        return [message["message"] for message in self.list_messages()]
+
     def list_tokens(self):
         return [token for message in self.list_messages() for token in message["tokens"]]
 
