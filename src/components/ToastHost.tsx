@@ -5,6 +5,8 @@ import { TOAST_TYPE, type ToastContent } from "../feedback/toasts";
 import { ToastCard } from "./ToastCard";
 
 const TOAST_CONFIG: ToastConfig = {
+  // Until the first toast, the library mounts its default type: an unnamed control off screen.
+  success: () => null,
   [TOAST_TYPE]: ({ props, isVisible, hide }: ToastConfigParams<ToastContent>) => (
     <ToastCard {...props} isVisible={isVisible} onDismiss={hide} />
   ),
