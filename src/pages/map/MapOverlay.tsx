@@ -18,7 +18,7 @@ type Props = {
   query: QueryState<SiteResponse[]>;
   hasStatusStrip: boolean;
   positionError: PositionError | undefined;
-  /** Reports the height of the search bar, the offline banner and the status strip. */
+  /** Reports the height of the search bar, the banners and the status strip. */
   onHeaderHeightChange: (height: number) => void;
   onOpenList: (options: SiteListOptions) => void;
 };
@@ -63,12 +63,12 @@ export function MapOverlay({
         </View>
         <CachedDataBanner query={query} />
         {!hasStateMessage && <View style={styles.row}>{queryState}</View>}
+        {positionError && (
+          <View style={styles.row}>
+            <PositionErrorBanner error={positionError} />
+          </View>
+        )}
       </View>
-      {positionError && (
-        <View style={styles.row}>
-          <PositionErrorBanner error={positionError} />
-        </View>
-      )}
       {hasStateMessage && (
         <ScrollView contentContainerStyle={styles.message}>{queryState}</ScrollView>
       )}

@@ -6,6 +6,7 @@ import { triggerHaptic } from "../../feedback/haptics";
 import { showToast } from "../../feedback/toasts";
 import type { SiteLocation } from "../../services/siteService";
 import { createClusterMarker } from "./markers/clusterMarker";
+import { selectLabelledSites } from "./markers/labelPlacement";
 import { createOwnPositionMarker } from "./markers/ownPositionMarker";
 import {
   buildClusterIndex,
@@ -13,7 +14,7 @@ import {
   getVisibleItems,
   type SiteCluster,
 } from "./markers/siteClusters";
-import { createSiteMarker } from "./markers/siteMarker";
+import { createSiteMarker, type PinVariant } from "./markers/siteMarker";
 import type { MapCamera } from "./useMapCamera";
 
 const CAMERA_ANIMATION_MS = 350;
@@ -66,12 +67,23 @@ export function SiteMap({
   const pinnedSites = visibleItems.sites
     .filter((site) => site.id !== selectedSite?.id)
     .concat(selectedSite ?? []);
+  const labelledSites = selectLabelledSites(
+    pinnedSites,
+    visibleItems.clusters.map((cluster) => cluster.position),
+    camera.currentCamera.zoom,
+  );
+
+  function getPinVariant(site: SiteLocation): PinVariant {
+    if (site === selectedSite) return "selected";
+    return labelledSites.includes(site) ? "labelled" : "unlabelled";
+  }
+
   const markers = [
     ...visibleItems.clusters.map((cluster) =>
       createClusterMarker(cluster, () => handleClusterPress(cluster)),
     ),
     ...pinnedSites.map((site) =>
-      createSiteMarker(site, site === selectedSite, () => handleSitePress(site)),
+      createSiteMarker(site, getPinVariant(site), () => handleSitePress(site)),
     ),
     ...(ownPosition ? [createOwnPositionMarker(ownPosition)] : []),
   ];

@@ -5,22 +5,26 @@ import { SITE_STATUSES } from "../../../domain/statusLabels";
 import type { SiteLocation } from "../../../services/siteService";
 import { createStylesHook } from "../../../theme/createStylesHook";
 import { RADII } from "../../../theme/layout";
+import { MAX_LABEL_WIDTH } from "./labelPlacement";
 import { MARKER_Z_INDEXES } from "./markerZIndexes";
 import { PIN_GRAPHIC_SIZE, PIN_TIP_Y, PinGraphic } from "./PinGraphic";
 
 const SELECTED_SCALE = 1.3;
-const LABELLED_SIZE = { width: 160, height: 102 };
-const SELECTED_SIZE = {
-  width: PIN_GRAPHIC_SIZE * SELECTED_SCALE,
-  height: PIN_GRAPHIC_SIZE * SELECTED_SCALE,
+const MARKER_SIZES = {
+  unlabelled: { width: PIN_GRAPHIC_SIZE, height: PIN_GRAPHIC_SIZE },
+  labelled: { width: MAX_LABEL_WIDTH, height: 102 },
+  selected: { width: PIN_GRAPHIC_SIZE * SELECTED_SCALE, height: PIN_GRAPHIC_SIZE * SELECTED_SCALE },
 };
 /** A marker has a fixed size. The site sheet and list show the name at the full font scale. */
 const MAX_FONT_SCALE = 1.2;
 
-type Props = { site: SiteLocation; isSelected: boolean };
+export type PinVariant = keyof typeof MARKER_SIZES;
 
-function SitePin({ site: { name, status }, isSelected }: Props) {
+type Props = { site: SiteLocation; variant: PinVariant };
+
+function SitePin({ site: { name, status }, variant }: Props) {
   const styles = useStyles();
+  const isSelected = variant === "selected";
   return (
     <View
       accessible
@@ -31,7 +35,7 @@ function SitePin({ site: { name, status }, isSelected }: Props) {
       style={styles.pin}
     >
       <PinGraphic status={status} scale={isSelected ? SELECTED_SCALE : 1} />
-      {!isSelected && (
+      {variant === "labelled" && (
         <View style={styles.namePill}>
           <Text
             variant="caption"
@@ -50,17 +54,18 @@ function SitePin({ site: { name, status }, isSelected }: Props) {
 
 export function createSiteMarker(
   site: SiteLocation,
-  isSelected: boolean,
+  variant: PinVariant,
   onPress: () => void,
 ): MapMarker {
-  const size = isSelected ? SELECTED_SIZE : LABELLED_SIZE;
+  const size = MARKER_SIZES[variant];
+  const isSelected = variant === "selected";
   return {
-    key: ["site", site.id, site.name, site.status, isSelected].join(":"),
+    key: ["site", site.id, site.name, site.status, variant].join(":"),
     position: site,
     size,
     anchor: { x: size.width / 2, y: PIN_TIP_Y * (isSelected ? SELECTED_SCALE : 1) },
     zIndex: MARKER_Z_INDEXES[isSelected ? "selected" : site.status],
-    content: <SitePin site={site} isSelected={isSelected} />,
+    content: <SitePin site={site} variant={variant} />,
     onPress,
   };
 }
