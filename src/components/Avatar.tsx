@@ -6,7 +6,7 @@ import { TONES, type Tone } from "../theme/tones";
 import { TYPOGRAPHY } from "../theme/typography";
 import { Text } from "./Text";
 
-const AVATAR_TONES = ["accent", "info", "success", "warning"] as const;
+const AVATAR_TONES = ["accent", "success", "info"] as const;
 
 type Props = {
   name: string;
@@ -46,8 +46,7 @@ function getInitials(name: string): string {
 }
 
 function getAvatarTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? "accent";
+  return AVATAR_TONES[(name.charCodeAt(0) + name.length) % AVATAR_TONES.length] ?? "accent";
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ColorName } from "../theme/colors";
 import { SPACING } from "../theme/layout";
 import type { Tone } from "../theme/tones";
+import type { TextVariant } from "../theme/typography";
 import { Card } from "./Card";
 import { IconContainer } from "./IconContainer";
 import type { IconName } from "./icons";
@@ -21,6 +22,7 @@ type Props = {
   value: string;
   unit?: string;
   valueColor?: ColorName;
+  valueVariant?: TextVariant;
   /** The last line, such as the age of the reading. */
   detail?: string;
   /** A `Tag` beside the value or, in a compact card, a status glyph beside the icon. */
@@ -38,6 +40,7 @@ export function MetricCard({
   value,
   unit,
   valueColor,
+  valueVariant,
   detail,
   status,
   isCompact,
@@ -63,7 +66,7 @@ export function MetricCard({
         </Text>
       )}
       <Row gap={4} style={styles.valueRow}>
-        <MetricValue value={value} unit={unit} color={valueColor} />
+        <MetricValue value={value} unit={unit} variant={valueVariant} color={valueColor} />
         {!isCompact && status}
       </Row>
       {detail ? (

@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 import type { ColorName } from "../theme/colors";
+import type { TextVariant } from "../theme/typography";
 import { Text } from "./Text";
 
 type Props = {
   value: string;
   unit?: string;
-  variant?: "display" | "metric" | "title3" | "headline";
+  variant?: TextVariant;
   color?: ColorName;
 };
 

@@ -6,6 +6,7 @@ import { getTabBarBottomOffset, SPACING, TAB_BAR } from "../theme/layout";
 import { ScreenBackground } from "./ScreenBackground";
 import { ScreenFooter } from "./ScreenFooter";
 import { ScreenInsetsContext } from "./ScreenInsetsContext";
+import { TabBarBackdrop } from "./TabBarBackdrop";
 
 type Props = {
   /** Full width: a `ScreenHeader`, optionally followed by an `OfflineBanner`. */
@@ -40,6 +41,7 @@ export function Screen({ header, controls, footer, hasTabBar, children }: Props)
       <View style={styles.content}>
         <ScreenInsetsContext value={insets}>{children}</ScreenInsetsContext>
       </View>
+      {hasTabBar && <TabBarBackdrop height={insets.contentBottom} />}
       {hasFooter && (
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}

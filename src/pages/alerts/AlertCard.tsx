@@ -65,6 +65,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.accentStroke,
   },
-  tags: { marginTop: 6 },
+  tags: { alignItems: "center", marginTop: 6 },
   time: { marginLeft: "auto" },
 }));

@@ -41,5 +41,6 @@ export function FilterChip<Value extends string>(props: Props<Value>) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
+  // The reduced spacing fits three chips in one row of a 320 dp window.
+  chip: { flexGrow: 1, gap: 4, paddingHorizontal: 8 },
 });

@@ -1,16 +1,23 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "../../components/Card";
 import { Stepper } from "../../components/Stepper";
 import { useDependencies } from "../../hooks/useDependencies";
+import { SPACING } from "../../theme/layout";
 import { addCalendarDays, formatCalendarDate } from "../../utils/calendarDates";
 import { WeekStrip } from "./WeekStrip";
+
+const CARD_PADDING = 7;
+/** At font scale 1. In a narrower window, a title with the full weekday can wrap. */
+const MIN_FULL_WEEKDAY_WIDTH = 360;
 
 type Props = { date: string; today: string; onChange: (date: string) => void };
 
 export function DiaryDateCard({ date, today, onChange }: Props) {
   const { DatePicker } = useDependencies();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const titlePattern = width / fontScale < MIN_FULL_WEEKDAY_WIDTH ? "EEE d MMM" : "EEEE d MMM";
   const year = formatCalendarDate(date, "yyyy");
 
   function selectDate(selectedDate: string): void {
@@ -22,14 +29,19 @@ export function DiaryDateCard({ date, today, onChange }: Props) {
     <Card style={styles.card}>
       <Stepper
         unit="day"
-        title={formatCalendarDate(date, "EEEE d MMMM")}
+        title={formatCalendarDate(date, titlePattern)}
         subtitle={today.startsWith(year) ? undefined : year}
         isNextDisabled={date >= today}
         onPrevious={() => onChange(addCalendarDays(date, -1))}
         onNext={() => onChange(addCalendarDays(date, 1))}
         onTitlePress={() => setIsPickerOpen(true)}
       />
-      <WeekStrip selectedDate={date} today={today} onSelect={onChange} />
+      <WeekStrip
+        width={width - 2 * (SPACING.gutter + CARD_PADDING)}
+        selectedDate={date}
+        today={today}
+        onSelect={onChange}
+      />
       {isPickerOpen && (
         <DatePicker
           value={date}
@@ -43,5 +55,5 @@ export function DiaryDateCard({ date, today, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: 7 },
+  card: { gap: 6, padding: CARD_PADDING },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import type { DiaryEntryResponse } from "../../api/generated";
 import { Card } from "../../components/Card";
 import { IconContainer } from "../../components/IconContainer";
@@ -8,6 +9,8 @@ import { Text } from "../../components/Text";
 import { SPACING } from "../../theme/layout";
 import type { Tone } from "../../theme/tones";
 import { formatCount } from "../../utils/text";
+
+const MAX_SHORT_WEATHER_LENGTH = 20;
 
 type Props = { entry: DiaryEntryResponse };
 
@@ -21,12 +24,14 @@ export function DiaryEntryCards({ entry }: Props) {
           tone="info"
           label="Weather"
           value={entry.weather || "Not recorded"}
+          valueVariant={entry.weather.length > MAX_SHORT_WEATHER_LENGTH ? "label" : "title3"}
         />
         <MetricCard
           isCompact
           icon="Profile2User"
           label="Headcount"
           value={formatCount(entry.headcount, "person", "people")}
+          valueVariant="title3"
         />
       </Row>
       <TextCard
@@ -50,7 +55,7 @@ type TextCardProps = { icon: IconName; tone: Tone; title: string; text: string }
 function TextCard({ icon, tone, title, text }: TextCardProps) {
   return (
     <Card>
-      <Row gap={12}>
+      <Row gap={12} style={styles.header}>
         <IconContainer icon={icon} tone={tone} />
         <Text role="heading" variant="headline">
           {title}
@@ -60,3 +65,7 @@ function TextCard({ icon, tone, title, text }: TextCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { alignItems: "center" },
+});

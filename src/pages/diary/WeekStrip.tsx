@@ -2,16 +2,25 @@ import { View } from "react-native";
 import { SpringPressable } from "../../components/SpringPressable";
 import { Text } from "../../components/Text";
 import { createStylesHook } from "../../theme/createStylesHook";
-import { RADII, TAB_LABEL_MAX_FONT_SCALE } from "../../theme/layout";
+import { MIN_TOUCH_TARGET, RADII, TAB_LABEL_MAX_FONT_SCALE } from "../../theme/layout";
 import { formatCalendarDate, listWeekDates } from "../../utils/calendarDates";
 
-type Props = { selectedDate: string; today: string; onSelect: (date: string) => void };
+type Props = {
+  width: number;
+  selectedDate: string;
+  today: string;
+  onSelect: (date: string) => void;
+};
 
-export function WeekStrip({ selectedDate, today, onSelect }: Props) {
+/** Shows as many days of the selected week as `width` has touch targets for. */
+export function WeekStrip({ width, selectedDate, today, onSelect }: Props) {
   const styles = useStyles();
+  const weekDates = listWeekDates(selectedDate);
+  const dayCount = Math.floor(width / MIN_TOUCH_TARGET);
+  const startIndex = Math.max(weekDates.indexOf(selectedDate) + 1 - dayCount, 0);
   return (
     <View style={styles.strip}>
-      {listWeekDates(selectedDate).map((date) => {
+      {weekDates.slice(startIndex, startIndex + dayCount).map((date) => {
         const isSelected = date === selectedDate;
         return (
           <SpringPressable
