@@ -7,20 +7,19 @@ const chromiumPath = execSync("command -v chromium || command -v chromium-browse
 
 export default defineConfig({
   globalSetup: "./tests/browser/support/globalSetup.ts",
-  // Tests share one database, and a new sign-in code replaces the address's previous one.
-  workers: 1,
+  workers: "75%",
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
-    actionTimeout: 30_000,
+    actionTimeout: 20_000,
     launchOptions: { executablePath: chromiumPath },
     locale: "en-GB",
     timezoneId: "Europe/Helsinki",
   },
   projects: [
-    { name: "browser", testDir: "tests/browser", testIgnore: "**/screenshots/*" },
-    { name: "screenshots", testDir: "tests/browser/screenshots" },
+    { name: "browser", testDir: "tests/browser", testIgnore: "**/screenshots/*", workers: 1 },
+    { name: "screenshots", testDir: "tests/browser/screenshots", fullyParallel: true },
   ],
 });

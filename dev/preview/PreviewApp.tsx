@@ -2,8 +2,10 @@ import { getAdapter } from "axios";
 import { use } from "react";
 import { io } from "socket.io-client";
 import { App } from "../../App";
+import { writeStoredSession } from "../../src/auth/sessionStorage";
 import type { AppDependencies } from "../../src/domain/dependencies/AppDependencies";
 import { createDeviceFakes } from "../fakes/createDeviceFakes";
+import { emulateFontScale, emulateHitSlop } from "./emulateNativeProps";
 import { BrowserDatePicker } from "./fakes/BrowserDatePicker";
 import { loadBrowserFileStorage } from "./fakes/browserFileStorage";
 import { BrowserPdfView } from "./fakes/BrowserPdfView";
@@ -12,15 +14,19 @@ import { browserSecureStorage } from "./fakes/browserSecureStorage";
 import { installMissingApis } from "./installMissingApis";
 import { LeafletMapView } from "./map/LeafletMapView";
 import { preventClippedViewScrolling } from "./preventClippedViewScrolling";
-import { connectPreviewControls } from "./previewControls";
+import { connectPreviewControls, readDeviceSettings } from "./previewControls";
 import { API_URL } from "./serverUrls";
 
+const { fontScale, hasMap } = readDeviceSettings();
 const deviceFakes = createDeviceFakes();
 window.previewControls = connectPreviewControls(deviceFakes);
 installMissingApis();
+emulateHitSlop();
+if (fontScale !== 1) emulateFontScale(fontScale);
 preventClippedViewScrolling();
 
 async function loadDependencies(): Promise<AppDependencies> {
+  if (window.initialSession) await writeStoredSession(browserSecureStorage, window.initialSession);
   return {
     ...deviceFakes,
     apiUrl: API_URL,
@@ -31,7 +37,7 @@ async function loadDependencies(): Promise<AppDependencies> {
     photoPicker: createBrowserPhotoPicker(deviceFakes.permissions.camera),
     secureStorage: browserSecureStorage,
     DatePicker: BrowserDatePicker,
-    MapView: LeafletMapView,
+    MapView: hasMap ? LeafletMapView : null,
     PdfView: BrowserPdfView,
   };
 }

@@ -1,3 +1,4 @@
+import type { Profile, TokenPair } from "../../src/api/generated";
 import type { PermissionStatus } from "../../src/domain/dependencies/PermissionStatus";
 import type { DeviceFakes } from "../fakes/createDeviceFakes";
 
@@ -7,18 +8,26 @@ export type DeviceSettings = {
   isOnline: boolean;
   cameraPermission: PermissionStatus;
   locationPermission: PermissionStatus;
+  /** Applies at the next launch. */
+  fontScale: number;
+  /** False for an Android build without a maps key. Applies at the next launch. */
+  hasMap: boolean;
 };
 
 export type PreviewControls = {
   updateSettings: (changes: Partial<DeviceSettings>) => void;
   emitScan: (value: string) => void;
   emitPushOpen: (alertId: string) => void;
+  restartApp: () => void;
 };
 
 declare global {
   interface Window {
     /** The panel and the browser tests drive the fakes through this object. */
     previewControls: PreviewControls;
+    /** The browser tests set these two before the app starts. */
+    initialDeviceSettings?: Partial<DeviceSettings>;
+    initialSession?: { user: Profile; tokens: TokenPair };
   }
 }
 
@@ -27,6 +36,9 @@ export function readDeviceSettings(): DeviceSettings {
     isOnline: true,
     cameraPermission: "granted",
     locationPermission: "granted",
+    fontScale: 1,
+    hasMap: true,
+    ...window.initialDeviceSettings,
     ...JSON.parse(sessionStorage.getItem(SETTINGS_KEY) ?? "{}"),
   };
 }
@@ -46,5 +58,6 @@ export function connectPreviewControls(fakes: DeviceFakes): PreviewControls {
     updateSettings,
     emitScan: fakes.barcodeScanner.emitScan,
     emitPushOpen: fakes.push.emitOpen,
+    restartApp: () => window.location.reload(),
   };
 }

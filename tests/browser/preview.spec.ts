@@ -1,9 +1,15 @@
+import { TEST_LOGINS } from "../../dev/testLogins";
 import { expect, test } from "./support/fixtures";
+import { receiveCode } from "./support/signIn";
 
 test("the preview keeps a session across a reload", async ({ app, page }) => {
-  await app.signIn("worker");
+  const alertsTab = page.getByRole("tab", { name: "Alerts" });
+  await app.launch();
+  const code = await receiveCode(TEST_LOGINS.worker, () => app.requestCode("worker"));
+  await page.getByRole("textbox", { name: "Six-digit code" }).fill(code);
+  await alertsTab.waitFor();
 
   await app.launch();
 
-  await expect(page.getByRole("tab", { name: "Alerts" })).toBeVisible();
+  await expect(alertsTab).toBeVisible();
 });

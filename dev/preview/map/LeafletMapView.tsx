@@ -8,6 +8,7 @@ import { LeafletMarker } from "./LeafletMarker";
 
 const MAP_OPTIONS = {
   attributionControl: false,
+  keyboard: false,
   zoomControl: false,
   zoomSnap: 0,
   maxZoom: 20,

@@ -53,6 +53,17 @@ export function DeviceControls({
           </select>
         </label>
       ))}
+      <label className="row">
+        200% font size
+        <input
+          type="checkbox"
+          checked={settings.fontScale > 1}
+          onChange={({ target }) => {
+            updateSettings({ fontScale: target.checked ? 2 : 1 });
+            getControls()?.restartApp();
+          }}
+        />
+      </label>
       <EventForm label="Asset tag" action="Scan" onSubmit={(tag) => getControls()?.emitScan(tag)} />
       <EventForm
         label="Alert id"

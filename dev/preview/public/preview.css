@@ -35,6 +35,29 @@ body * {
 .phone :is(input, textarea) {
   outline: none;
 }
+/* A multiline input grows with its text, as on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
+.phone [data-hit-slop]::before {
+  content: "";
+  position: absolute;
+  inset: calc(-1 * attr(data-hit-slop px));
+}
+
+/* The fake camera's picture: a barcode label. */
+.phone [data-testid="scanner-view"]::after {
+  content: "";
+  width: 50%;
+  height: 25%;
+  margin: auto;
+  border: 16px solid white;
+  border-radius: 12px;
+  rotate: -5deg;
+  background:
+    repeating-linear-gradient(90deg, #1c1917 0 2px, transparent 0 7px),
+    repeating-linear-gradient(90deg, #1c1917 0 4px, white 0 17px);
+}
 
 .desktop {
   color-scheme: light dark;

@@ -1,7 +1,6 @@
-import type { Page } from "@playwright/test";
 import type { SiteResponse } from "../../../src/api/generated";
 import type { ApiInterceptor } from "../support/ApiInterceptor";
-import { expect, SMALL_PHONE_VIEWPORT, test } from "../support/fixtures";
+import { EMPTY_PAGE, expect, SMALL_PHONE, test } from "../support/fixtures";
 
 function transformSites(api: ApiInterceptor, transform: (sites: SiteResponse[]) => SiteResponse[]) {
   return api.transformResponse<{ items: SiteResponse[] }>("GET /sites", ({ items }) => ({
@@ -9,58 +8,52 @@ function transformSites(api: ApiInterceptor, transform: (sites: SiteResponse[]) 
   }));
 }
 
-async function selectCriticalSite(page: Page) {
-  await page.getByRole("button", { name: "Site list" }).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: /^Harbour Point Tower/ })
-    .click();
-  await expect(page.getByRole("button", { name: "Open site" })).toBeVisible();
-}
-
 test("pins and site sheet", async ({ app, page }) => {
   await app.signIn("supervisor");
   await expect(page.getByTestId("site-pin").first()).toBeVisible();
   await app.captureState("map/pins");
 
-  await page.getByRole("button", { name: "Harbour Point Tower, Critical" }).click();
+  await app.pressButton("Harbour Point Tower, Critical");
   await expect(page.getByRole("button", { name: "Open site" })).toBeVisible();
   await app.captureState("map/site-sheet");
 
-  await page.getByRole("button", { name: "Show all sites" }).click();
-  await page.getByRole("button", { name: "Old Foundry Yard, Closed" }).click();
-  await expect(page.getByText("No readings yet")).toBeVisible();
+  await app.pressButton("Show all sites");
+  await app.pressButton("Old Foundry Yard, Closed");
+  await app.waitForText("No readings yet");
   await app.captureState("map/site-sheet-closed-site");
 });
 
 test("site list", async ({ app, page }) => {
   await app.signIn("supervisor");
-  await page.getByRole("button", { name: /^Search your/ }).click();
+  await app.pressButton(/^Search your/);
   await expect(page.getByRole("searchbox")).toBeFocused();
   await app.captureState("map/site-list");
 
   await page.getByRole("searchbox").fill("airport");
-  await expect(page.getByText("No matching sites")).toBeVisible();
+  await app.waitForText("No matching sites");
   await app.captureState("map/site-list-no-match");
 });
 
 test("map opened after a deep link", async ({ app, page }) => {
-  await app.signIn("worker");
-  await app.launch("/alerts");
-  await page.getByRole("tab", { name: "Map" }).click();
+  await app.signIn("worker", "/alerts");
+  await app.selectTab("Map");
   await expect(page.getByTestId("site-pin")).toHaveCount(2);
   await app.captureState("map/pins-worker");
+
+  await app.updateDevice({ isOnline: false });
+  await app.waitForText(/^Offline/);
+  await app.captureState("map/offline");
 });
 
 test("own position", async ({ app, page }) => {
   await app.signIn("worker");
   await app.updateDevice({ locationPermission: "blocked" });
-  await page.getByRole("button", { name: "Show my position" }).click();
-  await expect(page.getByText("Location permission is needed")).toBeVisible();
+  await app.pressButton("Show my position");
+  await app.waitForText("Location permission is needed");
   await app.captureState("map/position-denied");
 
   await app.updateDevice({ locationPermission: "granted" });
-  await page.getByRole("button", { name: "Show my position" }).click();
+  await app.pressButton("Show my position");
   await expect(page.getByLabel("Your position")).toBeVisible();
   await app.captureState("map/position");
 });
@@ -74,10 +67,10 @@ test("clusters outside the street tiles", async ({ app, api, page }) => {
   await app.captureState("map/clusters");
 });
 
-test("loading", async ({ app, api, page }) => {
+test("loading", async ({ app, api }) => {
   await api.stallResponse("GET /sites");
   await app.signIn("worker");
-  await expect(page.getByLabel("Loading your sites")).toBeVisible();
+  await app.waitForSkeleton("your sites");
   await app.captureState("map/loading");
 });
 
@@ -88,32 +81,49 @@ test("error", async ({ app, api, page }) => {
   await app.captureState("map/error");
 });
 
-test("offline", async ({ app, page }) => {
-  await app.signIn("worker");
-  await expect(page.getByTestId("site-pin")).toHaveCount(2);
-  await app.updateDevice({ isOnline: false });
-  await expect(page.getByText(/^Offline/)).toBeVisible();
-  await app.captureState("map/offline");
-});
-
-test("no sites", async ({ app, page }) => {
+test("no sites", async ({ app }) => {
   await app.signIn("unassigned");
-  await expect(page.getByText("No worksites assigned")).toBeVisible();
+  await app.waitForText("No worksites assigned");
   await app.captureState("map/empty");
 });
 
-test.describe("small phone", () => {
-  test.use({ viewport: SMALL_PHONE_VIEWPORT });
+test.describe("build without a map", () => {
+  test.use({ deviceSettings: { hasMap: false } });
 
-  test("long names", async ({ app, api, page }) => {
+  test("site list", async ({ app }) => {
+    await app.signIn("supervisor");
+    await app.waitForText("Harbour Point Tower");
+    await app.captureState("map/no-map");
+  });
+
+  test("loading and empty", async ({ app, api }) => {
+    await api.stallResponse("GET /sites");
+    await app.signIn("unassigned");
+    await app.waitForSkeleton("your sites");
+    await app.captureState("map/no-map-loading");
+
+    await api.replaceResponse("GET /sites", EMPTY_PAGE);
+    await app.launch();
+    await app.waitForText("No worksites assigned");
+    await app.captureState("map/no-map-empty");
+  });
+});
+
+test.describe("small phone", () => {
+  test.use(SMALL_PHONE);
+
+  test("long names", async ({ app, api }) => {
     await transformSites(api, (sites) =>
       sites.map((site) => ({ ...site, name: `${site.name} and Underground Car Park, Phase 2` })),
     );
     await app.signIn("supervisor");
-    await expect(page.getByText("1 Critical")).toBeVisible();
-    await app.captureState("map/small-pins");
+    await app.waitForText("1 Critical");
+    await app.captureState("map/pins-small");
 
-    await selectCriticalSite(page);
-    await app.captureState("map/small-site-sheet");
+    await app.pressButton("Site list");
+    await app.captureState("map/site-list-small");
+    await app.pressButton(/^Harbour Point Tower/);
+    await app.waitForText("Open site");
+    await app.captureState("map/site-sheet-small");
   });
 });

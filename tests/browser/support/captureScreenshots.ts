@@ -1,26 +1,31 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { join } from "node:path";
 
-const OUTPUT_DIRECTORY = join(__dirname, "../../../screenshots");
-const FRAME_INTERVAL_MS = 200;
-/** Bounds the wait on a screen that never stops moving, such as one with a spinner. */
-const MAX_FRAME_COUNT = 10;
+export type ColorScheme = "light" | "dark";
 
-/** Overwrites `path` until two consecutive frames are identical. */
-async function captureStableFrame(page: Page, path: string): Promise<void> {
-  let previousFrame: Buffer | undefined;
-  for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount++) {
-    await page.waitForTimeout(FRAME_INTERVAL_MS);
-    const frame = await page.screenshot({ path, animations: "disabled" });
-    if (previousFrame?.equals(frame)) return;
-    previousFrame = frame;
-  }
+const OUTPUT_DIRECTORY = join(__dirname, "../../../screenshots");
+const IDLE_FRAME_COUNT = 10;
+
+/** Runs in the page. Counts the DOM mutations during the next `frameCount` frames. */
+async function countMutations(frameCount: number): Promise<number> {
+  let mutationCount = 0;
+  const observer = new MutationObserver((records) => (mutationCount += records.length));
+  observer.observe(document, { subtree: true, childList: true, attributes: true });
+  for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+  observer.disconnect();
+  return mutationCount;
 }
 
-export async function captureScreenshots(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ["light", "dark"] as const) {
+export async function captureScreenshots(page: Page, name: string, colorSchemes: ColorScheme[]) {
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
-    await captureStableFrame(page, join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.png`));
+    await expect
+      .poll(() => page.evaluate(countMutations, IDLE_FRAME_COUNT), {
+        message: `${name} stops changing with Reduce Motion`,
+        intervals: [0],
+      })
+      .toBe(0);
+    const path = join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.png`);
+    await page.screenshot({ path, animations: "disabled" });
   }
-  await page.emulateMedia({ colorScheme: "light" });
 }
