@@ -1,7 +1,7 @@
 """The engine, the declarative base and SQL helpers."""
 
 import enum
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any
@@ -13,9 +13,12 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Enum,
+    Executable,
     MetaData,
+    SelectBase,
     Text,
     any_,
+    bindparam,
     func,
     literal,
     make_url,
@@ -27,7 +30,14 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mapped_column, registry
+from sqlalchemy.orm import (
+    DeclarativeBase,
+    InstrumentedAttribute,
+    Mapped,
+    Session,
+    mapped_column,
+    registry,
+)
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
@@ -40,7 +50,11 @@ TIMEOUT_OPTIONS: dict[str, Any] = {
     "keepalives_count": 3,
 }
 
+# As a subquery, the term is lowercased once instead of once per row.
+SEARCH_TERM = select(func.lower(bindparam("search", type_=Text))).scalar_subquery()
+
 SessionFactory = async_sessionmaker[AsyncSession]
+RowValues = dict[str, Any]
 
 
 def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -94,6 +108,14 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
+def create_read_session_factory(engine: AsyncEngine) -> SessionFactory:
+    """Its sessions save the round trips of BEGIN and COMMIT, so they must not write or lock.
+
+    They read the same data: under READ COMMITTED, each statement has its own snapshot anyway.
+    """
+    return create_session_factory(engine.execution_options(isolation_level="AUTOCOMMIT"))
+
+
 @asynccontextmanager
 async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
     """Yields a session factory for a command or task, and closes its connections on exit."""
@@ -114,8 +136,34 @@ async def acquire_named_lock(session: AsyncSession, name: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))
 
 
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> list[RowValues]:
+    """Returns rows by column name, without the ORM's result processing that entities need."""
+
+    def execute_statement(sync_session: Session) -> list[RowValues]:
+        sync_session.flush()
+        result = sync_session.connection().execute(statement, parameters)
+        column_names = list(result.keys())
+        return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+    return await session.run_sync(execute_statement)
+
+
+async def fetch_row(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> RowValues | None:
+    rows = await fetch_rows(session, statement, parameters)
+    return rows[0] if rows else None
+
+
 def match_any(
     column: InstrumentedAttribute[Any] | ColumnElement[Any], values: Iterable[object]
 ) -> ColumnElement[bool]:
     """Like `column.in_(values)`, with one array parameter; PostgreSQL allows only 65,535."""
     return column == any_(literal(list(set(values)), ARRAY(column.type)))
+
+
+def match_selected(column: InstrumentedAttribute[Any], values: SelectBase) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but evaluates `values` first, so that no join scans the table."""
+    return column == any_(func.array(values.scalar_subquery(), type_=ARRAY(column.type)))

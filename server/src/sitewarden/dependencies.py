@@ -14,12 +14,16 @@ async def get_settings(request: Request) -> Settings:
     return settings
 
 
-async def begin_transaction(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory.begin() as session:
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    if request.method == "GET":
+        session_context = request.app.state.read_session_factory()
+    else:
+        session_context = request.app.state.session_factory.begin()
+    async with session_context as session:
         yield session
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 
 # With the default scope, "request", the commit would run after the response is sent.
-DatabaseSession = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -1,5 +1,6 @@
 """Assembles the application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -9,7 +10,11 @@ from fastapi import FastAPI
 from sitewarden.admin.application import mount_back_office
 from sitewarden.body_limit import BodyLimitMiddleware
 from sitewarden.config import Settings
-from sitewarden.database import create_database_engine, create_session_factory
+from sitewarden.database import (
+    create_database_engine,
+    create_read_session_factory,
+    create_session_factory,
+)
 from sitewarden.error_handlers import ErrorResponse, register_error_handlers
 from sitewarden.logs import RequestLogMiddleware, configure_logging
 from sitewarden.realtime.gateway import SocketGateway
@@ -49,7 +54,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
-    app.state.gateway = SocketGateway(settings, app.state.session_factory, EVENT_SOURCES)
+    app.state.read_session_factory = create_read_session_factory(app.state.engine)
+    app.state.gateway = SocketGateway(settings, app.state.read_session_factory, EVENT_SOURCES)
     app.mount("/socket.io", app.state.gateway.asgi_app)
     mount_back_office(app)
     return app
@@ -57,6 +63,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A full collection would otherwise pause all requests to scan the imported modules' objects.
+    gc.freeze()
     async with run_listener(app.state.settings.database_url, app.state.engine, app.state.gateway):
         yield
     await app.state.engine.dispose()

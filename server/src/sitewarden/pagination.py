@@ -7,10 +7,11 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Integer, RowMapping, Select, bindparam, tuple_
+from sqlalchemy import Integer, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from sitewarden.database import RowValues, fetch_rows
 from sitewarden.errors import InvalidInputError
 from sitewarden.schemas import Item, QueryModel, ResponseModel, Text, Timestamp
 
@@ -73,18 +74,17 @@ class Keyset:
         query: PageQuery,
         *,
         parameters: Mapping[str, object],
-        build_item: Callable[[RowMapping], Item],
+        build_item: Callable[[RowValues], Item],
     ) -> Page[Item]:
         """Runs a paginated `statement`, which must select the keyset's columns by name."""
         # One extra row reveals whether another page exists.
         page_parameters = {ROW_LIMIT.key: query.limit + 1, **self._decode_cursor(query.cursor)}
-        result = await session.execute(statement, {**parameters, **page_parameters})
-        rows = result.mappings().all()
+        rows = await fetch_rows(session, statement, {**parameters, **page_parameters})
         page_rows = rows[: query.limit]
         next_cursor = self._encode_cursor(page_rows[-1]) if len(rows) > query.limit else None
         return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
 
-    def _encode_cursor(self, row: RowMapping) -> str:
+    def _encode_cursor(self, row: RowValues) -> str:
         return urlsafe_b64encode(to_json([row[column.key] for column in self._columns])).decode()
 
     def _decode_cursor(self, cursor: str | None) -> dict[str, object]:

@@ -73,20 +73,20 @@ async def scenario(app, settings):
 def send_request(app):
     """Sends a request to the application and rolls back its writes, and those of `setup`."""
     client = httpx.AsyncClient(transport=httpx.ASGITransport(app))
-    committing_factory = app.state.session_factory
+    original_factories = app.state.session_factory, app.state.read_session_factory
 
     async def send_isolated_request(request, *, setup=None):
         async with app.state.engine.connect() as connection:
             await connection.begin()
             if setup is not None:
                 await connection.execute(setup)
-            app.state.session_factory = async_sessionmaker(
+            app.state.session_factory = app.state.read_session_factory = async_sessionmaker(
                 connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
             )
             try:
                 response = await client.send(request)
             finally:
-                app.state.session_factory = committing_factory
+                app.state.session_factory, app.state.read_session_factory = original_factories
             # Checks the deferred constraints, as a commit would.
             await connection.execute(text("SET CONSTRAINTS ALL IMMEDIATE"))
         return response

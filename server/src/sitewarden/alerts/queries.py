@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, exists, func, select, true
+from sqlalchemy import bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -10,7 +10,7 @@ from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission, has_permission
 from sitewarden.alerts.models import Alert, AlertReadReceipt, AlertState, Severity
 from sitewarden.alerts.schemas import AlertAction, AlertListQuery, AlertPayload, AlertResponse
-from sitewarden.database import match_any
+from sitewarden.database import RowValues, fetch_row, fetch_rows, match_any
 from sitewarden.errors import NotFoundError
 from sitewarden.pagination import ROW_LIMIT, AnySelect, Keyset, Page
 from sitewarden.sites.models import Site, SiteAssignment
@@ -89,7 +89,7 @@ async def list_alerts(
 
 async def get_alert(session: AsyncSession, caller: Caller, alert_id: UUID) -> AlertResponse:
     parameters = {"user_id": caller.id, "alert_id": alert_id}
-    row = (await session.execute(SELECT_ASSIGNED_ALERT, parameters)).mappings().one_or_none()
+    row = await fetch_row(session, SELECT_ASSIGNED_ALERT, parameters)
     if row is None:
         raise AlertNotFoundError(alert_id)
     return _build_alert(row, caller)
@@ -103,7 +103,7 @@ async def load_alert_payloads(
     session: AsyncSession, alert_ids: Sequence[UUID]
 ) -> list[AlertPayload]:
     statement = SELECT_PAYLOADS.where(match_any(Alert.id, alert_ids)).order_by(Alert.created_at)
-    return [AlertPayload(**row) for row in (await session.execute(statement)).mappings()]
+    return [AlertPayload(**row) for row in await fetch_rows(session, statement)]
 
 
 @cache
@@ -140,7 +140,7 @@ def _build_page_statement(
     return ALERT_KEYSET.paginate_statement(page, has_cursor=False)
 
 
-def _build_alert(row: RowMapping, caller: Caller) -> AlertResponse:
+def _build_alert(row: RowValues, caller: Caller) -> AlertResponse:
     can_manage = has_permission(caller.role, Permission.MANAGE_ALERTS)
     return AlertResponse(
         **row,

@@ -13,7 +13,7 @@ from sitewarden.auth.schemas import TokenPair
 from sitewarden.auth.tokens import decode_token, issue_tokens
 from sitewarden.clock import get_current_time
 from sitewarden.config import Settings
-from sitewarden.database import match_any
+from sitewarden.database import fetch_row, match_any
 from sitewarden.errors import AccountInactiveError, InvalidTokenError
 from sitewarden.realtime.events import EventName, publish_events
 from sitewarden.users.models import User
@@ -94,12 +94,12 @@ async def filter_valid_session_ids(
 
 async def _load_caller(session: AsyncSession, auth_session_id: UUID) -> Caller:
     parameters = {"auth_session_id": auth_session_id, "now": get_current_time()}
-    user = (await session.execute(SELECT_SESSION_USER, parameters)).one_or_none()
+    user = await fetch_row(session, SELECT_SESSION_USER, parameters)
     if user is None:
         raise InvalidTokenError("The session has ended.")
-    if not user.active:
+    if not user["active"]:
         raise AccountInactiveError
-    return Caller(id=user.id, role=user.role, auth_session_id=auth_session_id)
+    return Caller(id=user["id"], role=user["role"], auth_session_id=auth_session_id)
 
 
 async def _delete_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -1,7 +1,7 @@
 """Signed access and refresh tokens. They identify a session and carry no permissions."""
 
-from datetime import datetime, timedelta
-from functools import cache
+from datetime import UTC, datetime, timedelta
+from functools import cache, lru_cache
 from typing import Literal, NamedTuple
 from uuid import UUID
 
@@ -23,6 +23,7 @@ TokenType = Literal["access", "refresh"]
 class TokenClaims(NamedTuple):
     auth_session_id: UUID
     generation: int
+    expires_at: datetime
 
 
 def issue_tokens(settings: Settings, auth_session: AuthSession) -> TokenPair:
@@ -42,11 +43,21 @@ def issue_tokens(settings: Settings, auth_session: AuthSession) -> TokenPair:
 
 
 def decode_token(settings: Settings, token: str, token_type: TokenType) -> TokenClaims:
+    claims = _verify_token(settings.secret_key, token, token_type)
+    # The token may have expired since its claims were cached.
+    if claims.expires_at <= get_current_time():
+        raise InvalidTokenError(f"The {token_type} token has expired.")
+    return claims
+
+
+@lru_cache(maxsize=5000)
+def _verify_token(secret_key: SecretStr, token: str, token_type: TokenType) -> TokenClaims:
     try:
-        claims = jwt.decode(token, _load_key(settings.secret_key), [ALGORITHM], audience=token_type)
+        claims = jwt.decode(token, _load_key(secret_key), [ALGORITHM], audience=token_type)
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise InvalidTokenError(f"The {token_type} token is invalid or has expired.") from error
-    return TokenClaims(UUID(claims["sid"]), claims["gen"])
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(UUID(claims["sid"]), claims["gen"], expires_at)
 
 
 @cache

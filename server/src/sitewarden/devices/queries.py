@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission
+from sitewarden.database import fetch_row, match_selected
 from sitewarden.devices.errors import DeviceNotFoundError
 from sitewarden.devices.models import Device, DeviceCounter, DeviceEvent, DeviceStatus
 from sitewarden.devices.readers import (
@@ -25,7 +26,7 @@ from sitewarden.devices.schemas import (
     EquipmentQuery,
 )
 from sitewarden.devices.search import select_matching_keys
-from sitewarden.devices.subqueries import match_selected, select_user_field
+from sitewarden.devices.subqueries import select_user_field
 from sitewarden.pagination import AnySelect, Keyset, Page, PageQuery
 from sitewarden.sites.models import SiteAssignment
 
@@ -80,7 +81,7 @@ async def list_devices(
 
 async def get_device(session: AsyncSession, caller: Caller, device_id: UUID) -> DeviceResponse:
     parameters = {"record_id": device_id, **build_caller_parameters(caller)}
-    row = (await session.execute(SELECT_DEVICE, parameters)).mappings().one_or_none()
+    row = await fetch_row(session, SELECT_DEVICE, parameters)
     if row is None:
         raise DeviceNotFoundError(device_id)
     return build_device(row, caller)

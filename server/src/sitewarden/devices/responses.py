@@ -1,8 +1,9 @@
 """The columns of a device response, and the actions that a caller may take on the device."""
 
-from sqlalchemy import RowMapping, select
+from sqlalchemy import select
 
 from sitewarden.access.table import Caller
+from sitewarden.database import RowValues
 from sitewarden.devices.models import Device, DeviceStatus
 from sitewarden.devices.readers import is_storekeeper
 from sitewarden.devices.schemas import DeviceAction, DevicePayload, DeviceResponse
@@ -49,11 +50,11 @@ def is_deletable(status: DeviceStatus, *, ever_issued: bool) -> bool:
     return status == DeviceStatus.AVAILABLE and not ever_issued
 
 
-def build_device_payload(row: RowMapping) -> DevicePayload:
+def build_device_payload(row: RowValues) -> DevicePayload:
     return DevicePayload(**row, holder_photo_url=build_photo_url(row["holder_photo_path"]))
 
 
-def build_device(row: RowMapping, caller: Caller) -> DeviceResponse:
+def build_device(row: RowValues, caller: Caller) -> DeviceResponse:
     return DeviceResponse(
         **row,
         holder_photo_url=build_photo_url(row["holder_photo_path"]),
@@ -61,7 +62,7 @@ def build_device(row: RowMapping, caller: Caller) -> DeviceResponse:
     )
 
 
-def _list_holder_actions(row: RowMapping, caller: Caller) -> list[DeviceAction]:
+def _list_holder_actions(row: RowValues, caller: Caller) -> list[DeviceAction]:
     if row["holder_id"] != caller.id:
         return []
     if row["receipt_confirmed_at"] is None:
@@ -69,7 +70,7 @@ def _list_holder_actions(row: RowMapping, caller: Caller) -> list[DeviceAction]:
     return [DeviceAction.REQUEST_HANDOVER]
 
 
-def _list_inventory_actions(row: RowMapping, caller: Caller) -> list[DeviceAction]:
+def _list_inventory_actions(row: RowValues, caller: Caller) -> list[DeviceAction]:
     if not is_storekeeper(caller):
         return []
     if is_deletable(row["status"], ever_issued=row["ever_issued"]):

@@ -7,20 +7,17 @@ a bounded number of devices first and reads the index only if they do not fill t
 
 from sqlalchemy import (
     CompoundSelect,
-    Text,
-    bindparam,
     func,
     select,
     union_all,
 )
 
+from sitewarden.database import SEARCH_TERM
 from sitewarden.devices.models import SEARCH_NGRAMS, Device
 from sitewarden.pagination import ROW_LIMIT, AnySelect
 
 SCAN_LIMIT = 2000
 
-# As a subquery, the term is lowercased once instead of once per row.
-SEARCH_TERM = select(func.lower(bindparam("search", type_=Text))).scalar_subquery()
 # list_ngrams(text, min_length) returns the substrings of min_length to 3 characters.
 TERM_NGRAMS = func.list_ngrams(SEARCH_TERM, func.least(func.length(SEARCH_TERM), 3))
 HAS_TERM_NGRAMS = SEARCH_NGRAMS.bool_op("@>")(TERM_NGRAMS)

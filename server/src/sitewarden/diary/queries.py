@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission, has_permission
 from sitewarden.clock import get_current_time
-from sitewarden.database import match_any
+from sitewarden.database import fetch_row, fetch_rows, match_any
 from sitewarden.diary.models import DiaryEntry
 from sitewarden.diary.schemas import DiaryDay, DiaryEntryResponse
 from sitewarden.errors import NotFoundError
@@ -38,8 +38,7 @@ async def get_diary_entry(
     session: AsyncSession, caller: Caller, site_id: UUID, entry_date: date
 ) -> DiaryEntryResponse:
     await authorize_site(session, caller, site_id, Permission.READ_DIARY)
-    result = await session.execute(SELECT_ENTRY, {"site_id": site_id, "date": entry_date})
-    row = result.mappings().one_or_none()
+    row = await fetch_row(session, SELECT_ENTRY, {"site_id": site_id, "date": entry_date})
     if row is None:
         raise DiaryEntryNotFoundError(f"Site {site_id} has no diary entry for {entry_date}.")
     return DiaryEntryResponse(**row)
@@ -54,7 +53,7 @@ async def list_recent_days(session: AsyncSession, caller: Caller) -> list[DiaryD
     )
     entries = {
         (row["site_id"], row["date"]): DiaryEntryResponse(**row)
-        for row in (await session.execute(statement)).mappings()
+        for row in await fetch_rows(session, statement)
     }
 
     days: list[DiaryDay] = []

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sitewarden.database import fetch_rows
 from sitewarden.documents.models import ProfileDocument
 from sitewarden.documents.schemas import DocumentResponse
 from sitewarden.media.models import MediaFile
@@ -33,7 +34,7 @@ async def list_documents(
 
 async def get_document(session: AsyncSession, user_id: UUID, document_id: UUID) -> DocumentResponse:
     parameters = {"user_id": user_id, "document_id": document_id}
-    row = (await session.execute(SELECT_OWN_DOCUMENT, parameters)).mappings().one()
+    [row] = await fetch_rows(session, SELECT_OWN_DOCUMENT, parameters)
     return DocumentResponse.model_validate(row)
 
 

@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    RowMapping,
     Subquery,
     Uuid,
     bindparam,
@@ -20,7 +19,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from sitewarden.access.table import Caller, Permission
-from sitewarden.database import match_any
+from sitewarden.database import RowValues, fetch_row, fetch_rows, match_any
 from sitewarden.devices.models import Device
 from sitewarden.devices.readers import (
     build_caller_parameters,
@@ -123,7 +122,7 @@ async def get_handover(
     session: AsyncSession, caller: Caller, handover_id: UUID
 ) -> HandoverResponse:
     parameters = {"record_id": handover_id, **build_caller_parameters(caller)}
-    row = (await session.execute(SELECT_HANDOVER, parameters)).mappings().one_or_none()
+    row = await fetch_row(session, SELECT_HANDOVER, parameters)
     if row is None:
         raise HandoverNotFoundError(handover_id)
     return _build_handover(row, caller)
@@ -137,8 +136,10 @@ async def count_pending_handovers(session: AsyncSession, caller: Caller) -> int:
 async def load_handover_payloads(
     session: AsyncSession, handover_ids: Sequence[UUID]
 ) -> list[HandoverPayload]:
-    rows = await session.execute(SELECT_PAYLOADS.where(match_any(HandoverRequest.id, handover_ids)))
-    return [HandoverPayload(**_build_payload_fields(row)) for row in rows.mappings()]
+    rows = await fetch_rows(
+        session, SELECT_PAYLOADS.where(match_any(HandoverRequest.id, handover_ids))
+    )
+    return [HandoverPayload(**_build_payload_fields(row)) for row in rows]
 
 
 @cache
@@ -178,7 +179,7 @@ def _merge_party_pages(keys: AnySelect) -> Subquery:
     )
 
 
-def _build_payload_fields(row: RowMapping) -> dict[str, Any]:
+def _build_payload_fields(row: RowValues) -> dict[str, Any]:
     return dict(
         **row,
         from_user=build_user_summary(row, "requester_"),
@@ -186,7 +187,7 @@ def _build_payload_fields(row: RowMapping) -> dict[str, Any]:
     )
 
 
-def _build_handover(row: RowMapping, caller: Caller) -> HandoverResponse:
+def _build_handover(row: RowValues, caller: Caller) -> HandoverResponse:
     actions: list[HandoverAction] = []
     if row["state"] == HandoverState.PENDING:
         if is_storekeeper(caller) or row["is_site_decider"]:

@@ -1,12 +1,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, func, null, select, union_all
+from sqlalchemy import bindparam, func, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission
 from sitewarden.clock import get_current_time
+from sitewarden.database import RowValues, fetch_rows, match_selected
 from sitewarden.locations.models import LocationPing
 from sitewarden.presence.schemas import PersonOnSite, PresenceResponse
 from sitewarden.sites.models import SiteAssignment
@@ -43,10 +44,12 @@ SELECT_PEOPLE = (
     .group_by(User.id)
     .order_by(User.display_name, User.id)
 )
-SELECT_ASSIGNED_USER_IDS = (
-    select(User.id)
-    .join(SiteAssignment)
-    .where(SiteAssignment.site_id == bindparam("site_id"), User.active)
+SELECT_ASSIGNED_USER_IDS = select(User.id).where(
+    User.active,
+    match_selected(
+        User.id,
+        select(SiteAssignment.user_id).where(SiteAssignment.site_id == bindparam("site_id")),
+    ),
 )
 
 
@@ -59,7 +62,7 @@ async def get_presence(session: AsyncSession, caller: Caller, site_id: UUID) -> 
         "min_clock_in": now - MAX_CLOCK_IN_AGE,
         "min_position_time": now - MAX_POSITION_AGE,
     }
-    rows = (await session.execute(SELECT_PEOPLE, parameters)).mappings().all()
+    rows = await fetch_rows(session, SELECT_PEOPLE, parameters)
     assigned_user_ids = set(await session.scalars(SELECT_ASSIGNED_USER_IDS, {"site_id": site_id}))
     return PresenceResponse(
         items=[_build_person(row) for row in rows],
@@ -67,7 +70,7 @@ async def get_presence(session: AsyncSession, caller: Caller, site_id: UUID) -> 
     )
 
 
-def _build_person(row: RowMapping) -> PersonOnSite:
+def _build_person(row: RowValues) -> PersonOnSite:
     return PersonOnSite(
         **dict(build_user_summary(row)),
         phone=row["phone"],

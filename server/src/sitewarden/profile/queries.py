@@ -4,6 +4,7 @@ from sqlalchemy import ARRAY, Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.table import list_role_permissions
+from sitewarden.database import fetch_rows
 from sitewarden.profile.schemas import Profile
 from sitewarden.sites.models import SiteAssignment
 from sitewarden.users.models import User
@@ -17,7 +18,7 @@ SELECT_PROFILE = select(
 
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
-    row = (await session.execute(SELECT_PROFILE, {"user_id": user_id})).mappings().one()
+    [row] = await fetch_rows(session, SELECT_PROFILE, {"user_id": user_id})
     return Profile(
         **row,
         photo_url=build_photo_url(row["photo_path"]),

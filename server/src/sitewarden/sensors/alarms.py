@@ -4,13 +4,13 @@ from collections.abc import Iterable, Mapping, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import RowMapping, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.alerts.models import Alert, AlertSource, Severity
 from sitewarden.alerts.service import NewAlert, create_alerts
 from sitewarden.clock import get_current_time
-from sitewarden.database import match_any
+from sitewarden.database import RowValues, match_any
 from sitewarden.sensors.history import Reading
 from sitewarden.sensors.metrics import METRICS, STALE_READING_AGE, ReadingLevel, get_reading_level
 from sitewarden.sensors.models import Sensor
@@ -20,7 +20,7 @@ SUPPRESSION_AFTER_RESOLUTION = timedelta(minutes=10)
 
 
 async def raise_threshold_alerts(
-    session: AsyncSession, sensors: Mapping[UUID, RowMapping], readings: Sequence[Reading]
+    session: AsyncSession, sensors: Mapping[UUID, RowValues], readings: Sequence[Reading]
 ) -> None:
     """The caller holds the row locks of `sensors`. `readings` is sorted oldest first."""
     breaches = _find_breaches(sensors, readings)
@@ -60,7 +60,7 @@ async def raise_outage_alerts(session: AsyncSession) -> None:
 
 
 def _find_breaches(
-    sensors: Mapping[UUID, RowMapping], readings: Sequence[Reading]
+    sensors: Mapping[UUID, RowValues], readings: Sequence[Reading]
 ) -> list[tuple[Reading, Severity]]:
     stale_before = get_current_time() - STALE_READING_AGE
     breaches = []
@@ -87,7 +87,7 @@ async def _load_alerted_severities(
     return dict((await session.execute(statement)).all())
 
 
-def _build_alert(sensor: RowMapping, value: float, severity: Severity) -> NewAlert:
+def _build_alert(sensor: RowValues, value: float, severity: Severity) -> NewAlert:
     metric = METRICS[sensor["metric"]]
     if severity == Severity.CRITICAL:
         threshold = f"limit {sensor['critical_threshold']:g}"

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import load_site_audiences
 from sitewarden.access.table import Permission
-from sitewarden.database import match_any
+from sitewarden.database import fetch_rows, match_any
 from sitewarden.realtime.events import Delivery, EventSource
 from sitewarden.sensors.models import Sensor
 from sitewarden.sensors.queries import build_latest_reading
@@ -16,8 +16,10 @@ from sitewarden.sensors.schemas import LatestReading
 async def load_reading_deliveries(
     session: AsyncSession, sensor_ids: Sequence[UUID]
 ) -> list[Delivery]:
-    result = await session.execute(select(Sensor.__table__).where(match_any(Sensor.id, sensor_ids)))
-    readings = [build_latest_reading(sensor) for sensor in result.mappings()]
+    rows = await fetch_rows(
+        session, select(Sensor.__table__).where(match_any(Sensor.id, sensor_ids))
+    )
+    readings = [build_latest_reading(sensor) for sensor in rows]
     site_ids = [reading.site_id for reading in readings]
     audiences = await load_site_audiences(session, site_ids, Permission.READ_LATEST_READINGS)
     return [Delivery(reading, audiences[reading.site_id]) for reading in readings]

@@ -4,10 +4,11 @@ from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, RowMapping, Text, any_, bindparam, select, true, update
+from sqlalchemy import ARRAY, Text, any_, bindparam, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
+from sitewarden.database import RowValues, fetch_rows
 from sitewarden.realtime.events import EventName, publish_events
 from sitewarden.schemas import flush_to_zero
 from sitewarden.sensors.alarms import raise_threshold_alerts
@@ -63,7 +64,7 @@ async def ingest_readings(
     """None stands for a malformed item. A repeated reading is accepted and changes nothing."""
     now = get_current_time()
     external_ids = list({item.sensor_external_id for item in items if item})
-    sensors = (await session.execute(LOCK_SENSORS, {"external_ids": external_ids})).mappings().all()
+    sensors = await fetch_rows(session, LOCK_SENSORS, {"external_ids": external_ids})
     sensors_by_external_id = {sensor["external_id"]: sensor for sensor in sensors}
 
     readings: list[Reading] = []
@@ -83,7 +84,7 @@ async def ingest_readings(
 
 
 def _validate_item(
-    item: ReadingItem | None, sensors: Mapping[str, RowMapping], now: datetime
+    item: ReadingItem | None, sensors: Mapping[str, RowValues], now: datetime
 ) -> Reading | RejectionCode:
     if item is None:
         return RejectionCode.INVALID_ITEM
@@ -101,7 +102,7 @@ def _validate_item(
 
 
 async def _update_latest_readings(
-    session: AsyncSession, sensors: Mapping[UUID, RowMapping], new_readings: Sequence[Reading]
+    session: AsyncSession, sensors: Mapping[UUID, RowValues], new_readings: Sequence[Reading]
 ) -> None:
     """`new_readings` is sorted oldest first."""
     newest_times = {reading.sensor_id: reading.at for reading in new_readings}

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sitewarden.database import Base, Record
@@ -48,6 +48,12 @@ class ReadingBucket(Base):
     """Aggregates a sensor's readings from `start_at` for `duration`."""
 
     __tablename__ = "reading_buckets"
+    # A sensor's buckets are adjacent in the index, and spread over one page each in the table.
+    __table_args__ = (
+        PrimaryKeyConstraint(
+            postgresql_include=["reading_count", "value_sum", "peak_value", "peak_at"]
+        ),
+    )
 
     sensor_id: Mapped[UUID] = mapped_column(ForeignKey(Sensor.id), primary_key=True)
     duration: Mapped[timedelta] = mapped_column(primary_key=True)

@@ -2,9 +2,10 @@ from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, RowMapping, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sitewarden.database import RowValues, fetch_rows
 from sitewarden.sensors.history import load_peak_series
 from sitewarden.sensors.metrics import METRICS, get_reading_level
 from sitewarden.sensors.models import Sensor
@@ -19,11 +20,11 @@ SELECT_ACTIVE_SENSORS = (
 
 async def load_active_sensors(
     session: AsyncSession, site_ids: list[UUID]
-) -> defaultdict[UUID, list[RowMapping]]:
+) -> defaultdict[UUID, list[RowValues]]:
     """Maps each site id to the rows of its active sensors."""
-    result = await session.execute(SELECT_ACTIVE_SENSORS, {"site_ids": site_ids})
-    sensors_by_site_id: defaultdict[UUID, list[RowMapping]] = defaultdict(list)
-    for sensor in result.mappings():
+    rows = await fetch_rows(session, SELECT_ACTIVE_SENSORS, {"site_ids": site_ids})
+    sensors_by_site_id: defaultdict[UUID, list[RowValues]] = defaultdict(list)
+    for sensor in rows:
         sensors_by_site_id[sensor["site_id"]].append(sensor)
     return sensors_by_site_id
 
@@ -45,7 +46,7 @@ async def list_sensor_series(
     ]
 
 
-def build_latest_reading(sensor: RowMapping) -> LatestReading:
+def build_latest_reading(sensor: RowValues) -> LatestReading:
     """`sensor` is the row of a sensor that has at least one reading."""
     value = sensor["latest_value"]
     return LatestReading(

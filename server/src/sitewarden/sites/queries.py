@@ -1,13 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, func, select, true
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import SiteNotFoundError
 from sitewarden.access.table import Caller, Permission, has_permission, list_usable_features
 from sitewarden.alerts.models import Alert, Severity
 from sitewarden.alerts.schemas import AlertSummary
+from sitewarden.database import RowValues, fetch_row, fetch_rows
 from sitewarden.sensors.queries import build_latest_reading, load_active_sensors
 from sitewarden.sites.models import Site, SiteAssignment
 from sitewarden.sites.schemas import SiteResponse, SiteStatus
@@ -46,21 +47,20 @@ SELECT_SITE = SELECT_SITES.where(Site.id == bindparam("site_id"))
 
 
 async def list_sites(session: AsyncSession, caller: Caller) -> list[SiteResponse]:
-    rows = (await session.execute(SELECT_SITES, {"user_id": caller.id})).mappings().all()
+    rows = await fetch_rows(session, SELECT_SITES, {"user_id": caller.id})
     sensors_by_site_id = await load_active_sensors(session, [row["id"] for row in rows])
     return [_build_site(row, sensors_by_site_id[row["id"]], caller) for row in rows]
 
 
 async def get_site(session: AsyncSession, caller: Caller, site_id: UUID) -> SiteResponse:
-    result = await session.execute(SELECT_SITE, {"user_id": caller.id, "site_id": site_id})
-    row = result.mappings().one_or_none()
+    row = await fetch_row(session, SELECT_SITE, {"user_id": caller.id, "site_id": site_id})
     if row is None:
         raise SiteNotFoundError(site_id)
     sensors_by_site_id = await load_active_sensors(session, [site_id])
     return _build_site(row, sensors_by_site_id[site_id], caller)
 
 
-def _build_site(row: RowMapping, sensors: Sequence[RowMapping], caller: Caller) -> SiteResponse:
+def _build_site(row: RowValues, sensors: Sequence[RowValues], caller: Caller) -> SiteResponse:
     if not has_permission(caller.role, Permission.READ_LATEST_READINGS, row["features"]):
         sensors = []
     return SiteResponse(
@@ -80,7 +80,7 @@ def _build_site(row: RowMapping, sensors: Sequence[RowMapping], caller: Caller) 
     )
 
 
-def _get_status(row: RowMapping) -> SiteStatus:
+def _get_status(row: RowValues) -> SiteStatus:
     if row["closed"]:
         return SiteStatus.CLOSED
     if row["critical_alert_count"]:
@@ -90,7 +90,7 @@ def _get_status(row: RowMapping) -> SiteStatus:
     return SiteStatus.NORMAL
 
 
-def _build_alert_summary(row: RowMapping) -> AlertSummary:
+def _build_alert_summary(row: RowValues) -> AlertSummary:
     return AlertSummary(
         id=row["alert_id"],
         source=row["source"],

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission
 from sitewarden.clock import get_current_time, get_local_date
+from sitewarden.database import fetch_rows
 from sitewarden.devices.queries import count_site_equipment
 from sitewarden.statistics.schemas import (
     StatisticsPeriod,
@@ -47,7 +48,7 @@ async def get_statistics(
     last_date = get_local_date(get_current_time(), site.timezone)
     first_date = last_date - timedelta(days=PERIOD_DAY_COUNTS[query.period] - 1)
     parameters = {"site_id": site.id, "first_date": first_date, "last_date": last_date}
-    rows = (await session.execute(SELECT_USER_TOTALS, parameters)).mappings().all()
+    rows = await fetch_rows(session, SELECT_USER_TOTALS, parameters)
     return StatisticsResponse(
         first_date=first_date,
         last_date=last_date,

@@ -4,7 +4,7 @@ from functools import cache
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Executable, RowMapping, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import authorize_site
@@ -15,6 +15,7 @@ from sitewarden.access.table import (
     assert_permission,
     list_role_permissions,
 )
+from sitewarden.database import RowValues, fetch_rows
 from sitewarden.sites.models import Feature, Site, SiteAssignment
 from sitewarden.timesheets.hours import HOURS, OVERTIME_HOURS
 from sitewarden.timesheets.models import TimesheetEntry
@@ -82,13 +83,13 @@ async def get_timesheet(
 
     statement = _build_statement(permission, has_user=bool(user_id), has_site=bool(query.site_id))
     parameters = query.model_dump() | {"user_id": user_id, "caller_id": caller.id}
-    rows = (await session.execute(statement, parameters)).mappings().all()
+    rows = await fetch_rows(session, statement, parameters)
     user_ids = list({row["user_id"] for row in rows})
-    user_rows = (await session.execute(SELECT_USERS, {"user_ids": user_ids})).mappings()
+    user_rows = await fetch_rows(session, SELECT_USERS, {"user_ids": user_ids})
     return _build_timesheet(rows, {row["id"]: build_user_summary(row) for row in user_rows})
 
 
-def sum_hours(rows: Sequence[RowMapping]) -> HourSums:
+def sum_hours(rows: Sequence[RowValues]) -> HourSums:
     """Sums the `hours` and `overtime_hours` columns, which are NULL while in progress."""
     return {
         "total_hours": sum(row["hours"] or 0 for row in rows),
@@ -110,7 +111,7 @@ def _build_statement(permission: Permission, *, has_user: bool, has_site: bool) 
 
 
 def _build_timesheet(
-    rows: Sequence[RowMapping], users: Mapping[UUID, UserSummary]
+    rows: Sequence[RowValues], users: Mapping[UUID, UserSummary]
 ) -> TimesheetResponse:
     rows_by_user_id = defaultdict(list)
     rows_by_date = defaultdict(list)

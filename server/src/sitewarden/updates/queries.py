@@ -2,11 +2,11 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.table import Caller, Permission, assert_permission
-from sitewarden.database import match_any
+from sitewarden.database import RowValues, fetch_rows, match_any
 from sitewarden.errors import NotFoundError
 from sitewarden.pagination import AnySelect, Keyset, Page, PageQuery
 from sitewarden.sites.models import Site, SiteAssignment
@@ -87,7 +87,7 @@ async def list_comments(
 
 async def load_updates(session: AsyncSession, update_ids: Sequence[UUID]) -> list[UpdateResponse]:
     statement = SELECT_UPDATES.where(match_any(Update.id, update_ids))
-    return [_build_update(row) for row in (await session.execute(statement)).mappings()]
+    return [_build_update(row) for row in await fetch_rows(session, statement)]
 
 
 async def load_comment_payloads(
@@ -96,7 +96,7 @@ async def load_comment_payloads(
     statement = SELECT_COMMENT_PAYLOADS.where(match_any(Comment.id, comment_ids))
     return [
         CommentPayload(**row, author=build_user_summary(row, AUTHOR_PREFIX))
-        for row in (await session.execute(statement)).mappings()
+        for row in await fetch_rows(session, statement)
     ]
 
 
@@ -112,9 +112,9 @@ def _build_comment_page_statement(*, has_cursor: bool) -> AnySelect:
     return COMMENT_KEYSET.paginate_statement(statement, has_cursor=has_cursor)
 
 
-def _build_update(row: RowMapping) -> UpdateResponse:
+def _build_update(row: RowValues) -> UpdateResponse:
     return UpdateResponse(**row, author=build_user_summary(row, AUTHOR_PREFIX), sync_state="sent")
 
 
-def _build_comment(row: RowMapping) -> CommentResponse:
+def _build_comment(row: RowValues) -> CommentResponse:
     return CommentResponse(**row, author=build_user_summary(row, AUTHOR_PREFIX))

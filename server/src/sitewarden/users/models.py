@@ -1,6 +1,6 @@
 from enum import StrEnum, auto
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sitewarden.database import Record
@@ -18,7 +18,7 @@ class User(Record):
     __table_args__ = (
         # Deferred, so that one batch can exchange two users' addresses.
         UniqueConstraint("email", deferrable=True, initially="DEFERRED"),
-        Index(None, "display_name", "id"),
+        Index(None, "display_name", "id", postgresql_include=["active", "search_text"]),
     )
 
     external_id: Mapped[str] = mapped_column(unique=True)
@@ -26,6 +26,9 @@ class User(Record):
     display_name: Mapped[str]
     role: Mapped[Role]
     trade: Mapped[str]
+    search_text: Mapped[str] = mapped_column(
+        Computed("lower(display_name || ' ' || trade)", persisted=True)
+    )
     phone: Mapped[str | None]
     # `users` and `media_files` reference each other, so this constraint is separate and deferred.
     photo_path: Mapped[str | None] = mapped_column(

@@ -1,9 +1,11 @@
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Label, RowMapping, or_, select
+from sqlalchemy import Label, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sitewarden.pagination import Keyset, Page
+from sitewarden.database import SEARCH_TERM, RowValues, match_selected
+from sitewarden.pagination import AnySelect, Keyset, Page
 from sitewarden.users.models import User
 from sitewarden.users.schemas import UserListQuery, UserSummary
 
@@ -20,7 +22,7 @@ def list_summary_columns(user: type[User], prefix: str = "") -> list[Label[Any]]
     return [column.label(f"{prefix}{column.key}") for column in columns]
 
 
-def build_user_summary(row: RowMapping, prefix: str = "") -> UserSummary:
+def build_user_summary(row: RowValues, prefix: str = "") -> UserSummary:
     return UserSummary(
         id=row[f"{prefix}id"],
         display_name=row[f"{prefix}display_name"],
@@ -30,15 +32,20 @@ def build_user_summary(row: RowMapping, prefix: str = "") -> UserSummary:
 
 
 async def list_active_users(session: AsyncSession, query: UserListQuery) -> Page[UserSummary]:
-    statement = select(*list_summary_columns(User)).where(User.active)
-    if query.search:
-        statement = statement.where(
-            or_(
-                User.display_name.icontains(query.search, autoescape=True),
-                User.trade.icontains(query.search, autoescape=True),
-            )
-        )
-    statement = USER_KEYSET.paginate_statement(statement, has_cursor=bool(query.cursor))
+    statement = _build_page_statement(has_cursor=bool(query.cursor))
     return await USER_KEYSET.fetch_page(
-        session, statement, query, parameters={}, build_item=build_user_summary
+        session,
+        statement,
+        query,
+        parameters={"search": query.search},
+        build_item=build_user_summary,
     )
+
+
+@cache
+def _build_page_statement(*, has_cursor: bool) -> AnySelect:
+    """Finds the page's ids in the index, then reads only those users."""
+    matches = select(User.id).where(User.active, func.strpos(User.search_text, SEARCH_TERM) > 0)
+    page_ids = USER_KEYSET.paginate_statement(matches.correlate(None), has_cursor=has_cursor)
+    page = select(*list_summary_columns(User)).where(match_selected(User.id, page_ids))
+    return page.order_by(User.display_name, User.id)
