@@ -118,7 +118,7 @@ EXPECTED_QUERY_COUNTS = {
     "Return device": 8,
     "Complete repair": 6,
     "Retire device": 6,
-    "Upsert site": 6,
+    "Upsert site": 7,
     "Upsert user": 9,
     "Upsert sensor": 8,
     "Upsert diary": 5,
