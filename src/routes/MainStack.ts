@@ -18,12 +18,8 @@ import { UnsentUpdatesScreen } from "../pages/updates/UnsentUpdatesScreen";
 import { UpdateDetailScreen } from "../pages/updates/UpdateDetailScreen";
 import { MainTabs } from "./MainTabs";
 
-// On iOS, `presentation: "modal"` would cover the app's sheets and toasts.
-const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
-
 export const MainStack = createNativeStackNavigator({
   initialRouteName: "Tabs",
-  screenOptions: { headerShown: false },
   screens: {
     Tabs: MainTabs,
     AlertDetail: { screen: AlertDetailScreen, linking: "alerts/:alertId" },
@@ -31,17 +27,17 @@ export const MainStack = createNativeStackNavigator({
     PeopleOnSite: { screen: PeopleOnSiteScreen, linking: "sites/:siteId/people" },
     UpdateDetail: { screen: UpdateDetailScreen, linking: "updates/:updateId" },
     UnsentUpdates: { screen: UnsentUpdatesScreen, linking: "unsent-updates" },
-    NewUpdate: { screen: NewUpdateScreen, options: MODAL_OPTIONS },
-    PhotoViewer: { screen: PhotoViewerScreen, options: MODAL_OPTIONS },
+    NewUpdate: NewUpdateScreen,
+    PhotoViewer: PhotoViewerScreen,
     Appearance: AppearanceScreen,
     Document: { screen: DocumentScreen, linking: "documents/:documentId" },
-    EditProfile: { screen: EditProfileScreen, options: MODAL_OPTIONS },
-    UploadDocument: { screen: UploadDocumentScreen, options: MODAL_OPTIONS },
+    EditProfile: EditProfileScreen,
+    UploadDocument: UploadDocumentScreen,
     DeviceDetail: { screen: DeviceDetailScreen, linking: "devices/:deviceId" },
-    DeviceForm: { screen: DeviceFormScreen, options: MODAL_OPTIONS },
-    RequestHandover: { screen: RequestHandoverScreen, options: MODAL_OPTIONS },
-    DeviceScanner: { screen: DeviceScannerScreen, linking: "scanner", options: MODAL_OPTIONS },
-    AssetTagScanner: { screen: AssetTagScannerScreen, options: MODAL_OPTIONS },
+    DeviceForm: DeviceFormScreen,
+    RequestHandover: RequestHandoverScreen,
+    DeviceScanner: { screen: DeviceScannerScreen, linking: "scanner" },
+    AssetTagScanner: AssetTagScannerScreen,
   },
 });
 

@@ -6,6 +6,7 @@ import { MainStack } from "./MainStack";
 import { SessionEffects } from "./SessionEffects";
 import { useNavigationTheme } from "./useNavigationTheme";
 import type { PendingDestination } from "./usePendingDestination";
+import { useStackScreenOptions } from "./useStackScreenOptions";
 
 const MainStackNavigator = MainStack.getComponent();
 
@@ -27,7 +28,7 @@ export function SignedInNavigator({ destination, clearDestination }: PendingDest
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>
-        <MainStackNavigator />
+        <MainStackNavigator screenOptions={useStackScreenOptions()} />
         <SessionEffects />
       </BottomSheetModalProvider>
     </NavigationContainer>

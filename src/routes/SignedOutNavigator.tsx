@@ -4,13 +4,14 @@ import { CodeEntryScreen } from "../pages/auth/CodeEntryScreen";
 import type { SignInParamList } from "../pages/auth/SignInParamList";
 import { SignInScreen } from "../pages/auth/SignInScreen";
 import { useNavigationTheme } from "./useNavigationTheme";
+import { useStackScreenOptions } from "./useStackScreenOptions";
 
 const Stack = createNativeStackNavigator<SignInParamList>();
 
 export function SignedOutNavigator() {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={useStackScreenOptions()}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
       </Stack.Navigator>
