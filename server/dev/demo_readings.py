@@ -42,6 +42,9 @@ DEMO_TIMEZONE = ZoneInfo("Europe/Helsinki")
 AFTERNOON_HOUR = 14
 HISTORY_DURATION = timedelta(days=4)
 ALERT_VALUE_VARIATION = 0.03
+# Before its alert, a sensor rises to this share of its alert value over this duration.
+RISE_PEAK_SHARE = 0.85
+RISE_DURATION = timedelta(hours=4)
 
 
 def load_demo_sensors() -> list[DemoSensor]:
@@ -100,10 +103,13 @@ def _compute_value(sensor: DemoSensor, time: datetime, alert_time: datetime | No
     local_time = time.astimezone(DEMO_TIMEZONE)
     hours_after_peak = local_time.hour + local_time.minute / 60 - AFTERNOON_HOUR
     afternoon_share = (1 + math.cos(math.tau * hours_after_peak / 24)) / 2
-    usual_value = cycle.night_value + (cycle.afternoon_value - cycle.night_value) * afternoon_share
+    base_value = cycle.night_value + (cycle.afternoon_value - cycle.night_value) * afternoon_share
+    if sensor.alert_value and alert_time:
+        rise_progress = max(1 - (alert_time - time) / RISE_DURATION, 0)
+        base_value += (sensor.alert_value * RISE_PEAK_SHARE - base_value) * rise_progress**2
     noise = 0.8 * _compute_noise(sensor, time, 2 * ONE_HOUR)
     noise += 0.2 * _compute_noise(sensor, time, 4 * FIVE_MINUTES)
-    return round(usual_value + cycle.variation * noise, 1)
+    return round(base_value + cycle.variation * noise, 1)
 
 
 def _compute_noise(sensor: DemoSensor, time: datetime, period: timedelta) -> float:
