@@ -33,12 +33,15 @@ export function Chip({ label, isDropdown, style, ...surfaceProps }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // This spacing fits three filters in one row of a 320 dp window.
   chip: {
+    flexGrow: 1,
     minHeight: CHIP_HEIGHT,
     maxWidth: "100%",
     flexDirection: "row",
-    gap: 6,
-    paddingHorizontal: 12,
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
     borderRadius: RADII.pill,
   },
   label: { flexShrink: 1 },

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { HEADER_MAX_FONT_SCALE } from "../theme/layout";
 import { Text } from "./Text";
-
-// A heading does not scroll, so unlimited scaling would leave no height for the content.
-const MAX_FONT_SCALE = 1.5;
 
 type Props = { title?: string; subtitle?: ReactNode; variant: "title1" | "title2" };
 
@@ -16,13 +14,18 @@ export function Heading({ title, subtitle, variant }: Props) {
           role="heading"
           variant={variant}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
         >
           {title}
         </Text>
       ) : null}
       {typeof subtitle === "string" ? (
-        <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           {subtitle}
         </Text>
       ) : (

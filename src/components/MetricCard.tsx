@@ -50,7 +50,7 @@ export function MetricCard({
   const flexBasis = (isCompact ? MIN_COMPACT_WIDTH : MIN_WIDTH) * Math.max(fontScale, 1);
   return (
     <Card accessible {...cardProps} style={[styles.card, { flexBasis }]}>
-      <View style={styles.header}>
+      <View style={[styles.header, !isCompact && styles.labelledHeader]}>
         <IconContainer icon={icon} tone={tone} size={32} />
         {isCompact ? (
           status
@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
     gap: 8,
     marginBottom: 7,
   },
+  // Keeps the values of a row level when one label wraps below its icon.
+  labelledHeader: { flexGrow: 1, alignContent: "flex-start" },
   label: { flexGrow: 1 },
   // Extends into the padding so that "Temperature" fits on a 360 dp screen.
   compactLabel: { marginRight: -10 },

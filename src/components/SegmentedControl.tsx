@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MIN_TOUCH_TARGET, RADII } from "../theme/layout";
+import { MIN_TOUCH_TARGET, RADII, TAB_LABEL_MAX_FONT_SCALE } from "../theme/layout";
 import { Badge } from "./Badge";
 import { TabList } from "./TabList";
 import { Text } from "./Text";
@@ -18,7 +18,11 @@ export function SegmentedControl<Value extends string>(props: Props<Value>) {
       tabStyle={styles.segment}
       renderTab={({ label, badgeCount = 0 }, isSelected) => (
         <>
-          <Text variant="label" color={isSelected ? "onPrimary" : "textSecondary"}>
+          <Text
+            variant="label"
+            color={isSelected ? "onPrimary" : "textSecondary"}
+            maxFontSizeMultiplier={TAB_LABEL_MAX_FONT_SCALE}
+          >
             {label}
           </Text>
           <Badge count={badgeCount} tone="accent" />

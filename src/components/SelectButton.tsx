@@ -1,4 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { HEADER_MAX_FONT_SCALE } from "../theme/layout";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { SpringPressable } from "./SpringPressable";
@@ -26,7 +27,12 @@ export function SelectButton({ label, value, icon, onPress, style }: Props) {
       style={[controlStyle, style]}
     >
       {icon && <Icon name={icon} color="accentText" />}
-      <Text variant="headline" numberOfLines={1} style={styles.value}>
+      <Text
+        variant="headline"
+        numberOfLines={1}
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.value}
+      >
         {value}
       </Text>
       <Icon name="ArrowDown2" size={16} color="textSecondary" />

@@ -1,9 +1,12 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createStylesHook } from "../theme/createStylesHook";
 import type { Tone } from "../theme/tones";
 import { IconContainer } from "./IconContainer";
 import type { IconName } from "./icons";
 import { Text } from "./Text";
+
+/** At font scale 1. The date wraps below the title instead of making it narrower than this. */
+const MIN_TITLE_WIDTH = 110;
 
 export type TimelineEvent = {
   id: string;
@@ -21,6 +24,7 @@ type Props = {
 
 export function Timeline({ events }: Props) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="list">
       {events.map(({ id, icon, tone, title, detail, date }, index) => {
@@ -41,10 +45,13 @@ export function Timeline({ events }: Props) {
             </View>
             <View style={[styles.body, hasOlderEvent && styles.spacedBody]}>
               <View style={styles.titleRow}>
-                <Text weight="600" style={styles.title}>
+                <Text
+                  weight="600"
+                  style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+                >
                   {title}
                 </Text>
-                <Text variant="footnote" color="textSecondary" align="right" style={styles.date}>
+                <Text variant="footnote" color="textSecondary">
                   {date}
                 </Text>
               </View>
@@ -67,7 +74,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.border },
   body: { flex: 1 },
   spacedBody: { paddingBottom: 28 },
-  titleRow: { flexDirection: "row", alignItems: "baseline", gap: 8 },
-  title: { flex: 1 },
-  date: { maxWidth: "40%" },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -29,6 +29,8 @@ export const TAB_BAR = {
 } as const;
 
 export const TAB_LABEL_MAX_FONT_SCALE = 1.2;
+/** A header does not scroll, so unlimited scaling would leave no height for the content. */
+export const HEADER_MAX_FONT_SCALE = 1.5;
 
 /** Returns the distance between the tab bar and the bottom edge of the window. */
 export function getTabBarBottomOffset(bottomSafeAreaInset: number): number {

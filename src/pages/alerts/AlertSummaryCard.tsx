@@ -10,14 +10,17 @@ import { SEVERITIES } from "../../domain/statusLabels";
 import { formatRecentTime } from "../../utils/instants";
 import { AlertSteps } from "./AlertSteps";
 
+const MAX_SHORT_MESSAGE_LENGTH = 60;
+
 type Props = { alert: AlertResponse; latestReading: LatestReading | undefined; now: number };
 
 export function AlertSummaryCard({ alert, latestReading, now }: Props) {
+  const messageVariant = alert.message.length > MAX_SHORT_MESSAGE_LENGTH ? "title3" : "title2";
   return (
     <Card>
       <View style={styles.summary}>
         <SeverityIcon severity={alert.severity} state={alert.state} size={56} />
-        <Text role="heading" variant="title2" align="center">
+        <Text role="heading" variant={messageVariant} align="center">
           {alert.message}
         </Text>
         {latestReading && alert.state !== "resolved" && (

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { Chip } from "../../components/Chip";
 import { OptionSheet } from "../../components/OptionSheet";
 
@@ -26,7 +25,6 @@ export function FilterChip<Value extends string>(props: Props<Value>) {
         isSelected={value !== undefined}
         isDropdown
         onPress={() => setIsOpen(true)}
-        style={styles.chip}
       />
       <OptionSheet<Value | null>
         isOpen={isOpen}
@@ -39,8 +37,3 @@ export function FilterChip<Value extends string>(props: Props<Value>) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The reduced spacing fits three chips in one row of a 320 dp window.
-  chip: { flexGrow: 1, gap: 4, paddingHorizontal: 8 },
-});

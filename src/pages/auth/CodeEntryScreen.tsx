@@ -78,7 +78,7 @@ export function CodeEntryScreen({ navigation, route }: Props) {
                 onChange={changeCode}
               />
             </FormField>
-            <Row gap={6}>
+            <Row gap={6} style={styles.validity}>
               <Icon name="Timer1" size={16} color="textSecondary" />
               <Text variant="footnote" color="textSecondary">
                 Valid for 10 minutes
@@ -107,5 +107,6 @@ export function CodeEntryScreen({ navigation, route }: Props) {
 
 const styles = StyleSheet.create({
   introduction: { gap: 6, marginTop: 16, marginBottom: 8 },
+  validity: { alignItems: "center" },
   resend: { alignItems: "center", paddingVertical: 14 },
 });

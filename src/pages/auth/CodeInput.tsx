@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Text } from "../../components/Text";
 import { useInputSurfaceStyle } from "../../components/useInputSurfaceStyle";
+import { RADII } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
 
 export const CODE_LENGTH = 6;
@@ -45,7 +46,7 @@ type CellProps = { digit: string | undefined; isFocused: boolean; isInvalid: boo
 
 function DigitCell({ digit, ...inputState }: CellProps) {
   return (
-    <View style={[styles.cell, useInputSurfaceStyle(inputState)]}>
+    <View style={[useInputSurfaceStyle(inputState), styles.cell]}>
       <Text variant="title1" maxFontSizeMultiplier={1.4}>
         {digit}
       </Text>
@@ -55,7 +56,13 @@ function DigitCell({ digit, ...inputState }: CellProps) {
 
 const styles = StyleSheet.create({
   cells: { flexDirection: "row", gap: 8 },
-  cell: { flex: 1, minHeight: 60, alignItems: "center", justifyContent: "center" },
+  cell: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.icon,
+  },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: "transparent" },
 });

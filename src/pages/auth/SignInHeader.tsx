@@ -13,7 +13,12 @@ export function SignInHeader() {
           <Text variant="display" allowFontScaling={false} style={styles.name}>
             Sitewarden
           </Text>
-          <Text variant="caption" color="accentText" style={styles.tagline}>
+          <Text
+            variant="caption"
+            color="accentText"
+            allowFontScaling={false}
+            style={styles.tagline}
+          >
             Worksite operations
           </Text>
         </View>

@@ -58,6 +58,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   day: {
     flex: 1,
     minHeight: 54,
+    paddingVertical: 6,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.control,

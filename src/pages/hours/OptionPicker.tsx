@@ -1,8 +1,11 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { IconName } from "../../components/icons";
 import { OptionSheet } from "../../components/OptionSheet";
 import { SelectButton } from "../../components/SelectButton";
+
+/** At font scale 1. */
+const MIN_WIDE_WIDTH = 150;
 
 type Props<Value> = {
   label: string;
@@ -20,6 +23,7 @@ export function OptionPicker<Value extends string>({
   isWide,
   ...selection
 }: Props<Value>) {
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = selection.options.find(({ value }) => value === selection.value);
   return (
@@ -29,7 +33,7 @@ export function OptionPicker<Value extends string>({
         value={selectedOption?.label ?? label}
         icon={icon}
         onPress={() => setIsOpen(true)}
-        style={isWide && styles.wide}
+        style={isWide && [styles.wide, { flexBasis: MIN_WIDE_WIDTH * fontScale }]}
       />
       <OptionSheet {...selection} title={label} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
@@ -37,5 +41,5 @@ export function OptionPicker<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  wide: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  wide: { flexGrow: 1, flexShrink: 1 },
 });

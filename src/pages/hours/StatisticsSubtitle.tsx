@@ -1,6 +1,7 @@
 import type { StatisticsPeriod } from "../../api/generated";
 import { Text } from "../../components/Text";
 import { useStatisticsQuery } from "../../services/statisticsService";
+import { HEADER_MAX_FONT_SCALE } from "../../theme/layout";
 import { formatDateRange } from "./formatting";
 
 type Props = { siteId: string; period: StatisticsPeriod };
@@ -9,7 +10,7 @@ type Props = { siteId: string; period: StatisticsPeriod };
 export function StatisticsSubtitle({ siteId, period }: Props) {
   const statistics = useStatisticsQuery(siteId, period).data;
   return (
-    <Text variant="footnote" color="textSecondary">
+    <Text variant="footnote" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} color="textSecondary">
       Statistics{statistics && ` · ${formatDateRange(statistics.firstDate, statistics.lastDate)}`}
     </Text>
   );

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { CardSkeleton } from "../../components/CardSkeleton";
+import { ListSkeleton } from "../../components/ListSkeleton";
 import { IconTabs } from "../../components/IconTabs";
 import { QueryStateView } from "../../components/QueryStateView";
 import { RestrictedMessage } from "../../components/RestrictedMessage";
@@ -37,7 +38,13 @@ export function SiteDetailScreen({ route }: Props) {
       <QueryStateView
         query={siteQuery}
         subject="the site"
-        skeleton={<CardSkeleton bodyHeight={120} />}
+        skeleton={
+          <>
+            <CardSkeleton bodyHeight={60} />
+            <ListSkeleton rowCount={2} />
+            <CardSkeleton bodyHeight={120} />
+          </>
+        }
       >
         {() =>
           site && Content ? (

@@ -4,6 +4,7 @@ import { Icon } from "../../components/Icon";
 import { TONE_ICONS } from "../../components/icons";
 import { Text } from "../../components/Text";
 import { formatOpenAlertCount, SITE_STATUSES } from "../../domain/statusLabels";
+import { HEADER_MAX_FONT_SCALE } from "../../theme/layout";
 import { TONES } from "../../theme/tones";
 
 type Props = { site: SiteResponse };
@@ -14,8 +15,18 @@ export function SiteStatusLine({ site }: Props) {
   return (
     <View style={styles.line}>
       <Icon name={TONE_ICONS[tone]} size={15} color={color} isBold />
-      <Text variant="footnote" color="textSecondary" style={styles.text}>
-        <Text variant="footnote" weight="700" color={color}>
+      <Text
+        variant="footnote"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        color="textSecondary"
+        style={styles.text}
+      >
+        <Text
+          variant="footnote"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          weight="700"
+          color={color}
+        >
           {label}
         </Text>
         {` · ${formatOpenAlertCount(site.openAlertCount)}`}

@@ -1,4 +1,4 @@
-import type { ForecastResponse, SensorSeries, SiteResponse } from "../../../src/api/generated";
+import type { ForecastResponse, SensorSeries } from "../../../src/api/generated";
 import type { ApiInterceptor } from "../support/ApiInterceptor";
 import { expect, SMALL_PHONE, test } from "../support/fixtures";
 

@@ -1,4 +1,4 @@
-import type { PresenceResponse, SiteResponse } from "../../../src/api/generated";
+import type { PresenceResponse } from "../../../src/api/generated";
 import { SMALL_PHONE, test } from "../support/fixtures";
 
 const PRESENCE_ENDPOINT = "GET /sites/:id/presence";

@@ -14,12 +14,14 @@ import { DeviceIcon } from "../common/DeviceIcon";
 import { HANDOVER_STATES } from "../common/deviceLabels";
 import { HandoverActions } from "./HandoverActions";
 
-/** At font scale 1. In a narrower window, the names need the avatars’ width. */
-const MIN_WINDOW_WIDTH_FOR_AVATARS = 350;
+/** At font scale 1. In a narrower window, each name needs a row of its own. */
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 type Props = { handover: HandoverResponse; now: number };
 
 export const HandoverCard = memo(function HandoverCard({ handover, now }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
   const hasActions = handover.allowedActions.length > 0;
   return (
     <Card>
@@ -32,10 +34,10 @@ export const HandoverCard = memo(function HandoverCard({ handover, now }: Props)
           trailing={<Tag {...HANDOVER_STATES[handover.state]} />}
         />
       </CardHeader>
-      <Card variant="panel" style={styles.parties}>
-        <Party label="From" user={handover.fromUser} />
-        <Icon name="ArrowRight" size={18} />
-        <Party label="To" user={handover.toUser} />
+      <Card variant="panel" style={[styles.parties, isSingleRow && styles.singleRow]}>
+        <Party label="From" user={handover.fromUser} isHalfWidth={isSingleRow} />
+        {isSingleRow && <Icon name="ArrowRight" size={18} />}
+        <Party label="To" user={handover.toUser} isHalfWidth={isSingleRow} />
       </Card>
       <Text>{handover.reason}</Text>
       {hasActions ? (
@@ -50,12 +52,13 @@ export const HandoverCard = memo(function HandoverCard({ handover, now }: Props)
   );
 });
 
-function Party({ label, user }: { label: string; user: UserSummary }) {
+type PartyProps = { label: string; user: UserSummary; isHalfWidth: boolean };
+
+function Party({ label, user, isHalfWidth }: PartyProps) {
   const isCurrentUser = useCurrentUser().id === user.id;
-  const { width, fontScale } = useWindowDimensions();
   return (
-    <View accessible style={styles.party}>
-      {width / fontScale >= MIN_WINDOW_WIDTH_FOR_AVATARS && <UserAvatar user={user} size={32} />}
+    <View accessible style={[styles.party, isHalfWidth && styles.halfWidth]}>
+      <UserAvatar user={user} size={32} />
       <View style={styles.partyText}>
         <Text variant="caption" weight="500" color="textSecondary">
           {label}
@@ -77,7 +80,9 @@ function describeOutcome(
 }
 
 const styles = StyleSheet.create({
-  parties: { flexDirection: "row", alignItems: "center", gap: 8, paddingVertical: 10 },
-  party: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+  parties: { gap: 8, paddingVertical: 10 },
+  singleRow: { flexDirection: "row", alignItems: "center" },
+  halfWidth: { flex: 1 },
+  party: { flexDirection: "row", alignItems: "center", gap: 8 },
   partyText: { flex: 1 },
 });
