@@ -1,5 +1,6 @@
 import type { Position } from "../../../domain/dependencies/LocationService";
-import { projectPosition, type Point, type Size } from "../../../domain/map/projection";
+import type { Point, Size } from "../../../domain/geometry";
+import { projectPosition } from "../../../domain/map/projection";
 import type { SiteLocation } from "../../../services/siteService";
 import { compareStatuses } from "../siteOrder";
 
