@@ -45,6 +45,14 @@ async def test_access_token_lasts_fifteen_minutes(
     assert (await get_profile(client, tokens.access_token)).status_code == expected_status
 
 
+async def test_access_token_expires_after_it_was_used(client, tokens, advance_time):
+    (await get_profile(client, tokens.access_token)).raise_for_status()
+
+    advance_time(timedelta(minutes=15))
+
+    assert (await get_profile(client, tokens.access_token)).status_code == 401
+
+
 async def test_refresh_token_is_not_an_access_token(client, tokens):
     assert (await get_profile(client, tokens.refresh_token)).status_code == 401
 
