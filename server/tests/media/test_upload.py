@@ -65,6 +65,30 @@ async def test_rotated_jpeg_is_stored_upright_within_1600_pixels(round_trip):
     assert open_image(response).size == (1067, 1600)
 
 
+async def test_photo_with_malformed_exif_tag_is_stored_upright(round_trip):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Leaves text in a tag that takes a number.
+    text_tag, number_tag = ExifTags.Base.Make.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    malformed_exif = exif.tobytes().replace(text_tag, number_tag)
+
+    response = await round_trip(encode_image(size=(300, 200), exif=malformed_exif))
+
+    assert open_image(response).size == (200, 300)
+
+
+async def test_photo_with_unreadable_orientation_is_rejected(client, worker_headers):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    # Changes the type of tag 0112 from SHORT to RATIONAL.
+    malformed_exif = exif.tobytes().replace(bytes.fromhex("0112 0003"), bytes.fromhex("0112 0005"))
+
+    response = await post_media(client, worker_headers, encode_image(exif=malformed_exif))
+
+    assert response.status_code == 415
+
+
 async def test_small_image_is_not_enlarged(round_trip):
     assert open_image(await round_trip(encode_image(size=(300, 200)))).size == (300, 200)
 

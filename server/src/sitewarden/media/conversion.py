@@ -5,7 +5,7 @@ from http import HTTPStatus
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from sitewarden.errors import DomainError, InvalidInputError
@@ -48,13 +48,16 @@ def convert_file(source: BinaryIO) -> ConvertedFile:
         return ConvertedFile("pdf", "application/pdf", {MediaSize.FULL: source.read()})
 
     try:
-        image = _decode_image(source)
+        return _convert_image(source)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError from error
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+    except (OSError, SyntaxError, ValueError, EOFError, IndexError, RuntimeError) as error:
         message = "file is not a valid JPEG, PNG, WebP, HEIC or PDF file."
         raise UnsupportedMediaTypeError(message) from error
 
+
+def _convert_image(source: BinaryIO) -> ConvertedFile:
+    image = _decode_image(source)
     extension, image_format = ("png", "PNG") if image.has_transparency_data else ("jpg", "JPEG")
     contents = {size: _encode_image(image, image_format, size) for size in MediaSize}
     return ConvertedFile(extension, Image.MIME[image_format], contents)
@@ -75,9 +78,12 @@ def _decode_image(source: BinaryIO) -> Image.Image:
         image = image.convert(mode)
     # Resizing before any other access to the pixels lets the JPEG decoder skip most of them.
     image.thumbnail(MAX_DIMENSIONS[MediaSize.FULL])
-    image = ImageOps.exif_transpose(image)
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
+    # exif_transpose serializes every tag again and raises on a malformed one, so it gets only one.
+    image = image.copy()
     image.info = {"icc_profile": icc_profile}
-    return image
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def _encode_image(image: Image.Image, image_format: str, size: MediaSize) -> bytes:
