@@ -2,7 +2,7 @@ import pytest
 
 from sitewarden.main import MAX_JSON_BODY_BYTES
 from sitewarden.media.router import MAX_UPLOAD_BYTES
-from tests.support.devices import get_error
+from tests.support.responses import get_error
 
 CHUNK_BYTES = 1024 * 1024
 FILE_PART_HEADER = b'--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n'

@@ -3,8 +3,9 @@ import asyncio
 import pytest
 
 from sitewarden.devices.models import DeviceStatus
-from tests.support.devices import create_device, get_error
+from tests.support.devices import create_device
 from tests.support.factories import create_user
+from tests.support.responses import get_error
 
 
 async def test_issue_assigns_an_unconfirmed_device(session, worker, post_device_action):

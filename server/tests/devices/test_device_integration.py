@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.devices import create_device, list_field
+from tests.support.devices import create_device
+from tests.support.responses import list_field
 
 
 @pytest.fixture

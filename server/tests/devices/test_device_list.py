@@ -2,7 +2,8 @@ import pytest
 
 from sitewarden.devices.models import DeviceStatus
 from sitewarden.devices.search import SCAN_LIMIT
-from tests.support.devices import build_device, collect_pages, create_device, list_field
+from tests.support.devices import build_device, create_device
+from tests.support.responses import collect_pages, list_field
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 from sitewarden.devices.models import DeviceStatus
-from tests.support.devices import create_device, list_field
+from tests.support.devices import create_device
 from tests.support.factories import create_site
+from tests.support.responses import list_field
 
 
 async def test_equipment_follows_current_or_last_holder(

@@ -5,7 +5,8 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from sitewarden.devices.models import DeviceStatus
-from tests.support.devices import create_device, get_error
+from tests.support.devices import create_device
+from tests.support.responses import get_error
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ EMPTY_FORECAST = {"sourceSiteCount": 0, "nearestDistanceKm": None, "items": []}
 
 
 @pytest.fixture(autouse=True)
-def fix_time(time_machine):
+def freeze_time(time_machine):
     time_machine.move_to(datetime(2026, 5, 1, 12, 30, tzinfo=UTC))
 
 

@@ -3,8 +3,9 @@ import asyncio
 import pytest
 
 from sitewarden.users.models import Role
-from tests.support.devices import create_device, create_handover, get_error, list_field
+from tests.support.devices import create_device, create_handover
 from tests.support.factories import create_site, create_user
+from tests.support.responses import get_error, list_field
 
 
 @pytest.fixture

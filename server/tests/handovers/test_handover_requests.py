@@ -4,14 +4,9 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from sitewarden.handovers.models import HandoverState
-from tests.support.devices import (
-    collect_pages,
-    create_device,
-    create_handover,
-    get_error,
-    list_field,
-)
+from tests.support.devices import create_device, create_handover
 from tests.support.factories import create_user
+from tests.support.responses import collect_pages, get_error, list_field
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ async def photo(session, settings, worker):
 
 
 @pytest.fixture
-async def outsider_headers(session, create_headers):
+async def other_site_headers(session, create_headers):
     return await create_headers(await create_user(session, sites=[await create_site(session)]))
 
 
@@ -40,12 +40,12 @@ async def test_post_photo_is_hidden_from_users_of_other_sites(
     client, session, settings, site, worker, photo, create_headers
 ):
     other_site = await create_site(session)
-    outsider = await create_user(session, sites=[other_site])
-    other_photo = await create_media_file(session, settings, outsider)
-    await create_update(session, other_site, outsider, photos=[other_photo])
+    other_site_user = await create_user(session, sites=[other_site])
+    other_photo = await create_media_file(session, settings, other_site_user)
+    await create_update(session, other_site, other_site_user, photos=[other_photo])
     await create_update(session, site, worker, photos=[photo])
 
-    assert await get_download_status(client, photo, await create_headers(outsider)) == 404
+    assert await get_download_status(client, photo, await create_headers(other_site_user)) == 404
 
 
 async def test_post_photo_is_hidden_when_site_has_no_updates_feature(
@@ -57,11 +57,11 @@ async def test_post_photo_is_hidden_when_site_has_no_updates_feature(
     assert await get_download_status(client, photo, supervisor_headers) == 404
 
 
-async def test_avatar_is_visible_to_every_user(client, session, worker, photo, outsider_headers):
+async def test_avatar_is_visible_to_every_user(client, session, worker, photo, other_site_headers):
     worker.photo_path = photo.path
     await session.commit()
 
-    assert await get_download_status(client, photo, outsider_headers) == 200
+    assert await get_download_status(client, photo, other_site_headers) == 200
 
 
 async def test_pdf_has_no_thumbnail(client, session, settings, worker, worker_headers):

@@ -1,4 +1,4 @@
-"""Factories and response helpers for devices and handover requests."""
+"""Factories for devices and handover requests."""
 
 from uuid import uuid4
 
@@ -35,22 +35,3 @@ async def create_handover(session, device, recipient, *, state=HandoverState.PEN
         decided_at=None if state == HandoverState.PENDING else get_current_time(),
     )
     return await save_record(session, request)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def list_field(response, field_name):
-    return [item[field_name] for item in response.json()["items"]]
-
-
-async def collect_pages(client, url, headers, field_name, **params):
-    """Follows `nextCursor` and returns `field_name` of every item."""
-    values = []
-    while True:
-        response = await client.get(url, params=params, headers=headers)
-        values += list_field(response, field_name)
-        params["cursor"] = response.json()["nextCursor"]
-        if not params["cursor"]:
-            return values

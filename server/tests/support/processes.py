@@ -1,11 +1,11 @@
 """Starts the documented commands, and the servers that they need, as child processes."""
 
 import os
-import signal
 import subprocess
 import sys
 from contextlib import contextmanager, suppress
 
+import psutil
 import pytest
 
 from dev.ports import LOOPBACK_HOST, find_free_port
@@ -13,12 +13,12 @@ from tests.support.sockets import wait_until
 
 
 class ServerProcess:
-    """A command in a process group of its own, with its output in `output.log` of `directory`."""
+    """A command that runs in `directory`, and writes its output to `output.log` there."""
 
     def __init__(self, command, directory, **popen_options):
         directory.mkdir(exist_ok=True)
         self._command = [str(argument) for argument in command]
-        self._popen_options = {"cwd": directory, "process_group": 0} | popen_options
+        self._popen_options = {"cwd": directory} | popen_options
         self._log_path = directory / "output.log"
 
     def __enter__(self):
@@ -41,8 +41,12 @@ class ServerProcess:
             )
 
     def stop(self):
-        with suppress(ProcessLookupError):
-            os.killpg(self.pid, signal.SIGKILL)
+        """Sends SIGKILL to the process and its descendants."""
+        if self._process.poll() is not None:
+            return
+        for process in [self._process, *psutil.Process(self.pid).children(recursive=True)]:
+            with suppress(psutil.NoSuchProcess):
+                process.kill()
         self._process.wait()
 
     @contextmanager
