@@ -57,6 +57,19 @@ class BatchValidator:
         if external_id not in known_ids:
             self.add_error(index, field_name, f"'{external_id}' does not exist")
 
+    async def resolve_references(
+        self,
+        session: AsyncSession,
+        field_name: str,
+        column: InstrumentedAttribute[Any],
+        external_ids: Sequence[str],
+    ) -> dict[str, UUID]:
+        """Maps `external_ids`, one per item, to record ids. Each unknown one is an error."""
+        record_ids = await resolve_external_ids(session, column, external_ids)
+        for index, external_id in enumerate(external_ids):
+            self.check_reference(index, field_name, external_id, record_ids)
+        return record_ids
+
     def raise_errors(self) -> None:
         if self._errors:
             raise InvalidFieldsError(sorted(self._errors, key=lambda error: error.index or 0))

@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.table import ACCESS_TABLE, Caller, Permission, assert_permission
@@ -36,19 +37,25 @@ async def authorize_site(
     return site
 
 
-async def load_site_audiences(
-    session: AsyncSession, site_ids: Iterable[UUID], permission: Permission
-) -> defaultdict[UUID, set[UUID]]:
-    """Maps each site id to the ids of the users who hold `permission` there."""
+@cache
+def select_grants(permission: Permission) -> Select[UUID, UUID]:
+    """Selects `(site_id, user_id)` for each site at which an active user holds `permission`."""
     rule = ACCESS_TABLE[permission]
     statement = (
         select(SiteAssignment.site_id, SiteAssignment.user_id)
         .join(User)
-        .where(match_any(SiteAssignment.site_id, site_ids), User.active, User.role.in_(rule.roles))
+        .where(User.active, User.role.in_(rule.roles))
     )
     if rule.feature:
         statement = statement.join(Site).where(Site.features.contains([rule.feature]))
+    return statement
 
+
+async def load_site_audiences(
+    session: AsyncSession, site_ids: Iterable[UUID], permission: Permission
+) -> defaultdict[UUID, set[UUID]]:
+    """Maps each site id to the ids of the users who hold `permission` there."""
+    statement = select_grants(permission).where(match_any(SiteAssignment.site_id, site_ids))
     audiences: defaultdict[UUID, set[UUID]] = defaultdict(set)
     for site_id, user_id in await session.execute(statement):
         audiences[site_id].add(user_id)

@@ -12,10 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.admin.models import Administrator, AdminSession, PasswordAttempts
 from sitewarden.admin.schemas import Credentials, NewCredentials
-from sitewarden.auth.codes import RateLimit
 from sitewarden.clock import get_current_time
 from sitewarden.database import SessionFactory
 from sitewarden.errors import ConflictError, NotFoundError
+from sitewarden.rate_limits import RateLimit, lock_address_state
 
 SESSION_LIFETIME = timedelta(hours=12)
 ATTEMPT_LIMIT = RateLimit("attempts in 15 minutes", 5, timedelta(minutes=15))
@@ -119,13 +119,7 @@ async def _hash_password(password: str) -> str:
 
 
 async def _record_attempt(session: AsyncSession, email: str) -> None:
-    # The upsert locks the row, which serializes attempts across workers.
-    statement = (
-        insert(PasswordAttempts)
-        .values(email=email)
-        .on_conflict_do_update(index_elements=["email"], set_={"last_used_at": get_current_time()})
-    )
-    attempts = (await session.scalars(statement.returning(PasswordAttempts))).one()
+    attempts = await lock_address_state(session, PasswordAttempts, email)
     attempts.attempt_times = ATTEMPT_LIMIT.add_event(attempts.attempt_times)
 
 

@@ -47,11 +47,10 @@ async def create_alerts(session: AsyncSession, alerts: Sequence[NewAlert]) -> li
 
 async def create_external_alerts(session: AsyncSession, items: Sequence[AlertItem]) -> list[UUID]:
     """Returns one id per item; a repeated `external_id` yields the stored alert's."""
-    site_external_ids = [item.site_external_id for item in items]
-    site_ids = await resolve_external_ids(session, Site.external_id, site_external_ids)
     validator = BatchValidator()
-    for index, site_external_id in enumerate(site_external_ids):
-        validator.check_reference(index, "siteExternalId", site_external_id, site_ids)
+    site_ids = await validator.resolve_references(
+        session, "siteExternalId", Site.external_id, [item.site_external_id for item in items]
+    )
     validator.raise_errors()
 
     await lock_batch_writes(session, Alert)

@@ -2,40 +2,23 @@
 
 import hmac
 import secrets
-from datetime import datetime, timedelta
-from typing import NamedTuple
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
 from aiosmtplib import SMTPException
 from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.auth.models import SignInChallenge
 from sitewarden.clock import get_current_time
 from sitewarden.config import Settings
-from sitewarden.errors import AccountInactiveError, DomainError, RateLimitError
+from sitewarden.errors import AccountInactiveError, DomainError
 from sitewarden.mail import send_mail
+from sitewarden.rate_limits import RateLimit, lock_address_state
 from sitewarden.users.models import User
 
 logger = structlog.get_logger()
-
-
-class RateLimit(NamedTuple):
-    description: str
-    max_count: int
-    window: timedelta
-
-    def add_event(self, event_times: list[datetime]) -> list[datetime]:
-        """Returns the `event_times` within the window plus now. Raises if the limit is reached."""
-        now = get_current_time()
-        recent_times = [event_time for event_time in event_times if event_time > now - self.window]
-        if len(recent_times) >= self.max_count:
-            message = f"The address has reached its limit of {self.max_count} {self.description}."
-            raise RateLimitError(message, retry_after=recent_times[0] + self.window - now)
-        return [*recent_times, now]
-
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPTS_PER_CODE = 5
@@ -50,7 +33,7 @@ class InvalidCodeError(DomainError):
 async def create_code(session: AsyncSession, settings: Settings, email: str) -> str | None:
     """Replaces the code of `email`. Returns None for an unknown address, under the same limits."""
     user_id = await _find_active_user_id(session, email)
-    challenge = await _lock_challenge(session, email)
+    challenge = await lock_address_state(session, SignInChallenge, email)
     code = f"{secrets.randbelow(1_000_000):06d}"
     challenge.code_times = CODE_LIMIT.add_event(challenge.code_times)
     challenge.code_hash = _hash_code(settings, email, code)
@@ -63,7 +46,7 @@ async def consume_code(
 ) -> UUID | None:
     """Returns the user's id, or None for a rejected code: raising would roll back its count."""
     user_id = await _find_active_user_id(session, email)
-    challenge = await _lock_challenge(session, email)
+    challenge = await lock_address_state(session, SignInChallenge, email)
     failure_times = FAILURE_LIMIT.add_event(challenge.failure_times)
     if user_id and _is_code_valid(challenge, _hash_code(settings, email, code)):
         await session.delete(challenge)
@@ -97,17 +80,6 @@ async def _find_active_user_id(session: AsyncSession, email: str) -> UUID | None
     if user and not user.active:
         raise AccountInactiveError
     return user.id if user else None
-
-
-async def _lock_challenge(session: AsyncSession, email: str) -> SignInChallenge:
-    """Creates or updates the row of `email`, which locks it until the transaction ends."""
-    statement = (
-        insert(SignInChallenge)
-        .values(email=email)
-        .on_conflict_do_update(index_elements=["email"], set_={"last_used_at": get_current_time()})
-        .returning(SignInChallenge)
-    )
-    return (await session.scalars(statement)).one()
 
 
 def _is_code_valid(challenge: SignInChallenge, code_hash: bytes) -> bool:

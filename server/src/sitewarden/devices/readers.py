@@ -8,25 +8,22 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     Boolean,
     ColumnElement,
     Subquery,
-    Uuid,
-    any_,
     bindparam,
     exists,
-    literal,
     select,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
+from sitewarden.access.service import select_grants
 from sitewarden.access.table import ACCESS_TABLE, Caller, Permission, has_permission
+from sitewarden.database import match_any
 from sitewarden.devices.models import Device
 from sitewarden.handovers.models import IS_PENDING, HandoverRequest
-from sitewarden.sites.models import Site, SiteAssignment
+from sitewarden.sites.models import SiteAssignment
 from sitewarden.users.models import User
 
 SELECT_STOREKEEPER_IDS = select(User.id).where(
@@ -36,18 +33,12 @@ SELECT_STOREKEEPER_IDS = select(User.id).where(
 
 def select_colleagues(permission: Permission) -> Subquery:
     """Pairs each `user_id` with every `colleague_id` at a site where it holds `permission`."""
-    rule = ACCESS_TABLE[permission]
-    colleague = aliased(SiteAssignment)
-    statement = (
-        select(SiteAssignment.user_id, colleague.user_id.label("colleague_id"))
-        .join_from(SiteAssignment, colleague, colleague.site_id == SiteAssignment.site_id)
-        .join(User, User.id == SiteAssignment.user_id)
-        .where(User.role.in_(rule.roles))
+    grants = select_grants(permission).subquery()
+    return (
+        select(grants.c.user_id, SiteAssignment.user_id.label("colleague_id"))
+        .join_from(grants, SiteAssignment, SiteAssignment.site_id == grants.c.site_id)
+        .subquery()
     )
-    if rule.feature:
-        statement = statement.join(Site, Site.id == SiteAssignment.site_id)
-        statement = statement.where(Site.features.contains([rule.feature]))
-    return statement.subquery()
 
 
 EQUIPMENT_READERS = select_colleagues(Permission.READ_EQUIPMENT)
@@ -84,7 +75,7 @@ async def load_audiences(
     """Maps each of `record_ids` to the ids of its readers, storekeepers included."""
     storekeeper_ids = (await session.scalars(SELECT_STOREKEEPER_IDS)).all()
     audiences = {record_id: set(storekeeper_ids) for record_id in record_ids}
-    statement = select(readers).where(readers.c.record_id == any_(literal(record_ids, ARRAY(Uuid))))
+    statement = select(readers).where(match_any(readers.c.record_id, record_ids))
     for record_id, user_id in await session.execute(statement):
         audiences[record_id].add(user_id)
     return audiences

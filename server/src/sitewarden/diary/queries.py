@@ -1,13 +1,12 @@
 from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission, has_permission
-from sitewarden.clock import get_current_time
+from sitewarden.clock import get_current_time, get_local_date
 from sitewarden.database import fetch_row, fetch_rows, match_any
 from sitewarden.diary.models import DiaryEntry
 from sitewarden.diary.schemas import DiaryDay, DiaryEntryResponse
@@ -69,7 +68,7 @@ async def list_recent_days(session: AsyncSession, caller: Caller) -> list[DiaryD
 
 async def _list_recent_day_keys(session: AsyncSession, caller: Caller) -> list[tuple[UUID, date]]:
     current_dates = [
-        (site.id, get_current_time().astimezone(ZoneInfo(site.timezone)).date())
+        (site.id, get_local_date(get_current_time(), site.timezone))
         for site in await session.execute(SELECT_ASSIGNED_SITES, {"user_id": caller.id})
         if has_permission(caller.role, Permission.READ_DIARY, site.features)
     ]

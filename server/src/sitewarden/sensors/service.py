@@ -8,7 +8,6 @@ from sitewarden.batches import (
     BatchValidator,
     UpsertResult,
     lock_batch_writes,
-    resolve_external_ids,
     upsert_records,
 )
 from sitewarden.database import match_any
@@ -24,14 +23,14 @@ THRESHOLD_FIELDS = {"warning_threshold", "critical_threshold"}
 async def upsert_sensors(session: AsyncSession, items: Sequence[SensorItem]) -> UpsertResult:
     stored_sensors = await _lock_sensors(session, [item.external_id for item in items])
     previous_site_ids = {sensor.id: sensor.site_id for sensor in stored_sensors.values()}
-    site_external_ids = [item.site_external_id for item in items]
-    site_ids = await resolve_external_ids(session, Site.external_id, site_external_ids)
     items = [_fill_thresholds(item, stored_sensors.get(item.external_id)) for item in items]
 
     validator = BatchValidator()
     validator.check_unique("externalId", [item.external_id for item in items])
+    site_ids = await validator.resolve_references(
+        session, "siteExternalId", Site.external_id, [item.site_external_id for item in items]
+    )
     for index, item in enumerate(items):
-        validator.check_reference(index, "siteExternalId", item.site_external_id, site_ids)
         for field_name, message in _find_errors(item, stored_sensors.get(item.external_id)).items():
             validator.add_error(index, field_name, message)
     validator.raise_errors()
