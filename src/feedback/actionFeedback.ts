@@ -1,5 +1,6 @@
 import { isCancel } from "axios";
 import { getErrorMessage } from "../api/errorMessages";
+import { getErrorStatus } from "../api/errors";
 import { triggerHaptic } from "./haptics";
 import { showToast } from "./toasts";
 
@@ -9,8 +10,8 @@ export function reportSuccess(message: string): void {
 }
 
 export function reportFailure(error: unknown): void {
-  // The user discarded the action or signed out.
-  if (isCancel(error)) return;
+  // The user discarded the action, or the session ended and Sign-in explains why.
+  if (isCancel(error) || getErrorStatus(error) === 401) return;
   triggerHaptic("error");
   showToast({ tone: "critical", message: getErrorMessage(error) });
 }

@@ -30,11 +30,8 @@ import {
 } from "./alertCache";
 import { useCurrentUser } from "./CurrentUserProvider";
 import { patchQueryData } from "./queryCache/cacheUpdates";
-import {
-  createPagedQueryOptions,
-  getInitialItemOptions,
-  getInitialSubsetOptions,
-} from "./queryCache/pagedQueries";
+import { createPagedQueryOptions, getInitialSubsetOptions } from "./queryCache/pagedQueries";
+import { useDetailQuery } from "./queryCache/useDetailQuery";
 import { SITES_QUERY_KEY, useSitesQuery } from "./siteService";
 
 function createAlertsQueryOptions(client: Client, filters: AlertFilters) {
@@ -74,11 +71,11 @@ export function useOpenAlertsQuery(site: SiteResponse) {
 
 export function useAlertQuery(alertId: string) {
   const client = useApiClient();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: [...ALERT_DETAILS_QUERY_KEY, alertId],
-    queryFn: async () => (await getAlert({ client, path: { alert_id: alertId } })).data,
-    ...getInitialItemOptions<AlertResponse>(queryClient, ALERT_LISTS_QUERY_KEY, alertId),
+  return useDetailQuery({
+    id: alertId,
+    detailsKey: ALERT_DETAILS_QUERY_KEY,
+    listsKey: ALERT_LISTS_QUERY_KEY,
+    fetchItem: () => getAlert({ client, path: { alert_id: alertId } }),
   });
 }
 

@@ -6,7 +6,8 @@ import type { LiveEventContext } from "./realtime/LiveEventContext";
 
 export const FEEDS_QUERY_KEY = ["updates", "feed"] as const;
 export const getFeedQueryKey = (siteId: string) => [...FEEDS_QUERY_KEY, siteId];
-export const getUpdateQueryKey = (updateId: string) => ["updates", "detail", updateId];
+/** Followed by the update's id. */
+export const UPDATE_DETAILS_QUERY_KEY = ["updates", "detail"] as const;
 export const getCommentsQueryKey = (updateId: string) => ["updates", "comments", updateId];
 
 /** Lets a handler of live events apply the response to the user's own request. */
@@ -24,7 +25,7 @@ export function handleNewUpdate(update: UpdateResponse, context: LiveEventContex
 export function handleNewComment(comment: CommentPayload, context: LiveEventContext): void {
   const { queryClient } = context;
   const feedKey = getFeedQueryKey(comment.siteId);
-  const updateKey = getUpdateQueryKey(comment.updateId);
+  const updateKey = [...UPDATE_DETAILS_QUERY_KEY, comment.updateId];
   const commentsKey = getCommentsQueryKey(comment.updateId);
   const applyCount = (update: UpdateResponse) =>
     update.id === comment.updateId && update.commentCount < comment.commentCount

@@ -1,20 +1,20 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import {
   createComment,
   getUpdate,
   listComments,
   listUpdates,
   type CreateCommentRequest,
-  type UpdateResponse,
 } from "../api/generated";
 import { useApiClient } from "../api/SessionApiContext";
-import { createPagedQueryOptions, getInitialItemOptions } from "./queryCache/pagedQueries";
+import { createPagedQueryOptions } from "./queryCache/pagedQueries";
+import { useDetailQuery } from "./queryCache/useDetailQuery";
 import {
   FEEDS_QUERY_KEY,
   getCommentsQueryKey,
   getFeedQueryKey,
-  getUpdateQueryKey,
   handleNewComment,
+  UPDATE_DETAILS_QUERY_KEY,
   useResponseContext,
 } from "./updateCache";
 
@@ -32,11 +32,11 @@ export function useUpdatesQuery(siteId: string) {
 
 export function useUpdateQuery(updateId: string) {
   const client = useApiClient();
-  const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: getUpdateQueryKey(updateId),
-    queryFn: async () => (await getUpdate({ client, path: { update_id: updateId } })).data,
-    ...getInitialItemOptions<UpdateResponse>(queryClient, FEEDS_QUERY_KEY, updateId),
+  return useDetailQuery({
+    id: updateId,
+    detailsKey: UPDATE_DETAILS_QUERY_KEY,
+    listsKey: FEEDS_QUERY_KEY,
+    fetchItem: () => getUpdate({ client, path: { update_id: updateId } }),
   });
 }
 

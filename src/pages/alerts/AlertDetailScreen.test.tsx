@@ -111,3 +111,29 @@ test("offers no action once the alert's site is unassigned", async () => {
   expect(await screen.findByText("Not available for your role")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Resolve" })).not.toBeOnTheScreen();
 });
+
+test("reopens offline with the list's newer state", async () => {
+  const alert = buildAlert();
+  const { api, socketServer, dependencies } = await launchWithAlert(alert);
+  await pressControl("Back");
+  await pressControl("Alerts", "tab");
+  api.setResponse("GET /alerts", buildPage([{ ...alert, ...ACKNOWLEDGED }]));
+  await socketServer.setConnected(true);
+  await screen.findByText(alert.message);
+  await setOnline(dependencies, false);
+
+  await pressControl(new RegExp(alert.message));
+
+  expect(await screen.findByLabelText("Status: Acknowledged")).toBeOnTheScreen();
+});
+
+test("a session that expires during an action shows no error toast", async () => {
+  const { api } = await launchWithAlert(buildAlert({ allowedActions: ["acknowledge"] }));
+  api.setError("POST /alerts/:id/ack", 401, "invalid_token");
+  api.setError("POST /auth/refresh", 401, "invalid_token");
+
+  await pressControl("Acknowledge");
+
+  expect(await screen.findByText(/^Please sign in again/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Something went wrong/)).not.toBeOnTheScreen();
+});

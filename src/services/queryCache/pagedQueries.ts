@@ -81,28 +81,20 @@ export function prependPagedItem<Item extends Identified>(
   }));
 }
 
-/** Options that start a detail query from the newest copy of `id` in the lists under `queryKey`. */
-export function getInitialItemOptions<Item extends Identified>(
+/** Returns the item `id` from the most recently fetched list under `queryKey` that has it. */
+export function findNewestItem<Item extends Identified>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   id: string,
 ) {
-  function findNewestCopy() {
-    return queryClient
-      .getQueriesData<PagedData<Item>>({ queryKey })
-      .map(([listKey, data]) => ({
-        item: data && listItems(data).find((item) => item.id === id),
-        updatedAt: queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0,
-      }))
-      .sort((first, second) => second.updatedAt - first.updatedAt)
-      .find(({ item }) => item);
-  }
-  return {
-    initialData: () => findNewestCopy()?.item,
-    initialDataUpdatedAt: () => findNewestCopy()?.updatedAt,
-    // A row that came from a live event lacks the fields that depend on the caller.
-    refetchOnMount: "always" as const,
-  };
+  return queryClient
+    .getQueriesData<PagedData<Item>>({ queryKey })
+    .map(([listKey, data]) => ({
+      item: data && listItems(data).find((item) => item.id === id),
+      updatedAt: queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0,
+    }))
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+    .find(({ item }) => item);
 }
 
 /** Options that start a filtered list from the matching items of the unfiltered list `listKey`. */
