@@ -4,20 +4,25 @@ import { KeyboardScrollView } from "./KeyboardScrollView";
 import { useRefreshControl, type RefreshHandler } from "./useRefreshControl";
 import { useScreenContentInsets } from "./useScreenContentInsets";
 
-type Props<Item> = Omit<
+export type ScreenListProps<Item> = Omit<
   FlashListProps<Item>,
-  "onRefresh" | "refreshing" | "contentContainerStyle"
+  "data" | "keyExtractor" | "onRefresh" | "refreshing" | "contentContainerStyle"
 > & {
+  data: readonly Item[];
   onRefresh?: RefreshHandler;
   ref?: Ref<FlashListRef<Item>>;
 };
 
 /** A `FlashList` with the insets, keyboard handling and pull to refresh of `ScreenScrollView`. */
-export function ScreenList<Item>({ onRefresh, ...listProps }: Props<Item>) {
+export function ScreenList<Item extends { id: string }>({
+  onRefresh,
+  ...listProps
+}: ScreenListProps<Item>) {
   const contentInsets = useScreenContentInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
+      keyExtractor={(item) => item.id}
       contentContainerStyle={contentInsets}
       refreshControl={refreshControl}
       renderScrollComponent={KeyboardScrollView}

@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { TextField } from "./TextField";
 
-test("counts the characters against maxLength", () => {
+test("counts the characters against characterLimit", () => {
   render(<TextField label="Note" value="Dust" characterLimit={2000} />);
 
   expect(screen.getByText("4 / 2,000")).toBeOnTheScreen();

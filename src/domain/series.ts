@@ -1,7 +1,6 @@
 import type { SensorSeries, SeriesPoint } from "../api/generated";
-import { MINUTE_MS } from "../utils/instants";
+import { HOUR_MS, MINUTE_MS } from "../utils/instants";
 
-export const HOUR_MS = 60 * MINUTE_MS;
 export const SERIES_DURATION_MS = 24 * HOUR_MS;
 const BUCKET_DURATION_MS = 5 * MINUTE_MS;
 

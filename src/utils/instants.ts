@@ -5,6 +5,7 @@ import { formatRelativeDate } from "./calendarDates";
 export type Instant = string | number;
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 
 // Constructing a formatter takes milliseconds on Hermes.
 const formatters = new Map<string | undefined, Intl.DateTimeFormat>();

@@ -22,7 +22,6 @@ export function AlertList({ alerts, ...listProps }: Props) {
     <ScreenList
       {...listProps}
       data={alerts}
-      keyExtractor={(alert) => alert.id}
       renderItem={({ item: alert, index }) => (
         <FadeIn index={index}>
           {getDay(alert) !== getDay(alerts[index - 1]) && (

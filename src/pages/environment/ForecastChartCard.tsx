@@ -4,8 +4,8 @@ import { IconContainer } from "../../components/IconContainer";
 import { MetricValue } from "../../components/MetricValue";
 import { Text } from "../../components/Text";
 import { formatMetricValue, METRICS } from "../../domain/readings";
-import { HOUR_MS, SERIES_DURATION_MS, type ChartPoint } from "../../domain/series";
-import { formatTime } from "../../utils/instants";
+import { SERIES_DURATION_MS, type ChartPoint } from "../../domain/series";
+import { formatTime, HOUR_MS } from "../../utils/instants";
 import { ChartCard } from "./ChartCard";
 import type { UpcomingForecast } from "./upcomingForecast";
 

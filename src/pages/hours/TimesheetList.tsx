@@ -4,10 +4,9 @@ import { getAccessibleData } from "../../api/errors";
 import type { TimesheetResponse } from "../../api/generated";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
 import { Card } from "../../components/Card";
-import { ListGroupItem } from "../../components/ListGroupItem";
+import { GroupedScreenList } from "../../components/GroupedScreenList";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { QueryStateView } from "../../components/QueryStateView";
-import { ScreenList } from "../../components/ScreenList";
 import { SectionTitle } from "../../components/SectionTitle";
 import { Skeleton } from "../../components/Skeleton";
 import { StateMessage } from "../../components/StateMessage";
@@ -46,14 +45,9 @@ export function TimesheetList<Row extends { id: string }>({
   return (
     <>
       <CachedDataBanner query={query} />
-      <ScreenList
+      <GroupedScreenList
         data={rows}
-        keyExtractor={(row) => row.id}
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
-            {renderRow(item)}
-          </ListGroupItem>
-        )}
+        renderRow={renderRow}
         onRefresh={query.refetch}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
-import { ListGroupItem } from "../../components/ListGroupItem";
+import { GroupedScreenList } from "../../components/GroupedScreenList";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { QueryStateView } from "../../components/QueryStateView";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenList } from "../../components/ScreenList";
 import { SearchField } from "../../components/SearchField";
 import { StateMessage } from "../../components/StateMessage";
 import { useSitesQuery } from "../../services/siteService";
@@ -46,17 +45,14 @@ export function SiteListScreen() {
         empty={NO_SITES_STATE}
       >
         {() => (
-          <ScreenList
+          <GroupedScreenList
             data={matchingSites}
-            keyExtractor={(site) => site.id}
             onRefresh={sitesQuery.refetch}
-            renderItem={({ item, index }) => (
-              <ListGroupItem isFirst={index === 0} isLast={index === matchingSites.length - 1}>
-                <SiteRow
-                  site={item}
-                  onPress={() => navigation.navigate("SiteDetail", { siteId: item.id })}
-                />
-              </ListGroupItem>
+            renderRow={(site) => (
+              <SiteRow
+                site={site}
+                onPress={() => navigation.navigate("SiteDetail", { siteId: site.id })}
+              />
             )}
             ListEmptyComponent={<StateMessage {...createNoMatchState(() => setSearchText(""))} />}
           />

@@ -1,11 +1,10 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { CachedDataBanner } from "../../components/CachedDataBanner";
-import { ListGroupItem } from "../../components/ListGroupItem";
+import { GroupedScreenList } from "../../components/GroupedScreenList";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { QueryStateView } from "../../components/QueryStateView";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenList } from "../../components/ScreenList";
 import { SectionTitle } from "../../components/SectionTitle";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { usePresenceQuery } from "../../services/presenceService";
@@ -39,9 +38,8 @@ export function PeopleOnSiteScreen({ route }: StaticScreenProps<{ siteId: string
         }}
       >
         {({ items: people, crewCount }) => (
-          <ScreenList
+          <GroupedScreenList
             data={people}
-            keyExtractor={(person) => person.id}
             ListHeaderComponent={
               <SectionTitle
                 isListItem
@@ -49,10 +47,8 @@ export function PeopleOnSiteScreen({ route }: StaticScreenProps<{ siteId: string
                 trailingText={`${people.length} of ${crewCount}`}
               />
             }
-            renderItem={({ item, index }) => (
-              <ListGroupItem isFirst={index === 0} isLast={index === people.length - 1}>
-                <PersonRow person={item} now={now} timezone={site?.timezone} />
-              </ListGroupItem>
+            renderRow={(person) => (
+              <PersonRow person={person} now={now} timezone={site?.timezone} />
             )}
             onRefresh={presenceQuery.refetch}
           />

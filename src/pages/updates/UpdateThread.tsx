@@ -3,10 +3,9 @@ import type { Ref } from "react";
 import { StyleSheet } from "react-native";
 import type { CommentResponse, UpdateResponse } from "../../api/generated";
 import { Card } from "../../components/Card";
-import { ListGroupItem } from "../../components/ListGroupItem";
+import { GroupedScreenList } from "../../components/GroupedScreenList";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { QueryStateView } from "../../components/QueryStateView";
-import { ScreenList } from "../../components/ScreenList";
 import { SectionTitle } from "../../components/SectionTitle";
 import { Text } from "../../components/Text";
 import { loadNextPage } from "../../services/queryCache/pagedQueries";
@@ -26,15 +25,10 @@ export function UpdateThread({ update, ref }: Props) {
   const comments = commentsQuery.data ?? [];
 
   return (
-    <ScreenList
+    <GroupedScreenList
       ref={ref}
       data={comments}
-      keyExtractor={(comment) => comment.id}
-      renderItem={({ item: comment, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === comments.length - 1}>
-          <CommentRow comment={comment} timeZone={update.siteTimezone} />
-        </ListGroupItem>
-      )}
+      renderRow={(comment) => <CommentRow comment={comment} timeZone={update.siteTimezone} />}
       onEndReached={() => loadNextPage(commentsQuery)}
       onRefresh={commentsQuery.refetch}
       ListHeaderComponent={

@@ -42,7 +42,6 @@ export function UpdatesTab({ site }: SiteTabProps) {
       <ScreenList
         ref={listRef}
         data={posts}
-        keyExtractor={(post) => post.id}
         getItemType={(post) => post.syncState}
         renderItem={({ item: post, index }) => (
           <FadeIn index={index} style={styles.row}>

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { LatestReading, MetricForecast, SensorSeries } from "../../../src/api/generated";
-import { HOUR_MS } from "../../../src/domain/series";
+import { HOUR_MS } from "../../../src/utils/instants";
 
 export function buildReading(overrides: Partial<LatestReading> = {}): LatestReading {
   return {

@@ -1,10 +1,9 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ComponentProps } from "react";
 import type { DeviceResponse } from "../../../api/generated";
-import { ListGroupItem } from "../../../components/ListGroupItem";
+import { GroupedScreenList } from "../../../components/GroupedScreenList";
 import { ListSkeleton } from "../../../components/ListSkeleton";
 import { QueryStateView } from "../../../components/QueryStateView";
-import { ScreenList } from "../../../components/ScreenList";
 import type { StateMessage } from "../../../components/StateMessage";
 import { loadNextPage } from "../../../services/queryCache/pagedQueries";
 import { DeviceRow } from "./DeviceRow";
@@ -36,14 +35,9 @@ export function DeviceList({ query, subject, skeletonRowCount, empty, onClearFil
       }
     >
       {(devices) => (
-        <ScreenList
+        <GroupedScreenList
           data={devices}
-          keyExtractor={(device) => device.id}
-          renderItem={({ item: device, index }) => (
-            <ListGroupItem isFirst={index === 0} isLast={index === devices.length - 1}>
-              <DeviceRow device={device} />
-            </ListGroupItem>
-          )}
+          renderRow={(device) => <DeviceRow device={device} />}
           onEndReached={() => loadNextPage(query)}
           onRefresh={query.refetch}
         />

@@ -47,7 +47,6 @@ export function RequestsSection() {
         {() => (
           <ScreenList
             data={rows}
-            keyExtractor={({ handover }) => handover.id}
             renderItem={({ item: { handover, sectionTitle }, index }) => (
               <FadeIn index={index} style={styles.row}>
                 {sectionTitle && <SectionTitle isListItem title={sectionTitle} />}

@@ -1,7 +1,7 @@
 import type { HandoverResponse } from "../../../api/generated";
 
 /** The first row of a section has its `sectionTitle`. */
-type HandoverRow = { handover: HandoverResponse; sectionTitle?: string };
+type HandoverRow = { id: string; handover: HandoverResponse; sectionTitle?: string };
 
 export function groupHandovers(
   userId: string,
@@ -17,6 +17,10 @@ export function groupHandovers(
     Earlier: decidedHandovers,
   };
   return Object.entries(sections).flatMap(([sectionTitle, handovers]) =>
-    handovers.map((handover, index) => (index === 0 ? { handover, sectionTitle } : { handover })),
+    handovers.map((handover, index) => ({
+      id: handover.id,
+      handover,
+      sectionTitle: index === 0 ? sectionTitle : undefined,
+    })),
   );
 }

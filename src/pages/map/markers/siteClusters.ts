@@ -13,7 +13,7 @@ const MAX_CLUSTER_ZOOM = 20;
 /** Markers this many dp outside the view are mounted, so that they are there during a pan. */
 const OVERSCAN = 160;
 
-export type ClusterIndex = Supercluster<SiteLocation, { status: SiteStatus }>;
+type ClusterIndex = Supercluster<SiteLocation, { status: SiteStatus }>;
 export type SiteCluster = {
   id: number;
   position: Position;
