@@ -3,7 +3,7 @@ import { createEmitter } from "./fakes/createEmitter";
 
 export const FAKE_PUSH_TOKEN = "fake-push-token";
 
-export interface FakePush extends PushService {
+interface FakePush extends PushService {
   /** Opens a notification. Without a listener it is kept, like the one that launches the app. */
   emitOpen(alertId: string): void;
 }

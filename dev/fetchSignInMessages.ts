@@ -1,4 +1,4 @@
-export type SignInMessage = { to: string; code: string };
+type SignInMessage = { to: string; code: string };
 
 /** Returns the messages in the development SMTP sink that contain a code, newest first. */
 export async function fetchSignInMessages(mailUrl: string): Promise<SignInMessage[]> {

@@ -7,7 +7,7 @@ import type {
 import { createEmitter } from "./createEmitter";
 import type { FakePermission } from "./fakePermission";
 
-export interface FakeBarcodeScanner extends BarcodeScanner {
+interface FakeBarcodeScanner extends BarcodeScanner {
   /** Reports `value` to the mounted scanner view, as one camera frame does. */
   emitScan(value: string): void;
 }

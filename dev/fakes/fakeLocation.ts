@@ -4,7 +4,7 @@ import type { FakePermission } from "./fakePermission";
 
 const CENTRAL_HELSINKI: Position = { lat: 60.1712, lng: 24.9441 };
 
-export interface FakeLocation extends LocationService {
+interface FakeLocation extends LocationService {
   /** Null simulates location services that are switched off. */
   setPosition(position: Position | null): void;
 }

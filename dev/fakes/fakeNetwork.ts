@@ -2,7 +2,7 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "
 import type { NetworkMonitor } from "../../src/domain/dependencies/NetworkMonitor";
 import { createEmitter } from "./createEmitter";
 
-export interface FakeNetwork extends NetworkMonitor {
+interface FakeNetwork extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
   /** Returns an adapter that neither sends a request nor receives a response while offline. */
   wrapAdapter(adapter: AxiosAdapter): AxiosAdapter;

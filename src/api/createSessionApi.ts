@@ -6,7 +6,7 @@ import type { Client } from "./generated/client";
 
 export type SessionRejection = "expired" | "inactive";
 
-export type TokenStore = {
+type TokenStore = {
   /** Returns null once the session has ended. */
   getTokens(): TokenPair | null;
   saveTokens(tokens: TokenPair): Promise<void>;

@@ -7,7 +7,7 @@ const EXPIRY_WARNING_DAYS = 30;
 
 export const MAX_DOCUMENT_BYTES = 10 * BYTES_PER_MB;
 
-export type ExpiryState = "valid" | "expiring" | "expired";
+type ExpiryState = "valid" | "expiring" | "expired";
 
 /** Computed on the phone, so that it follows the local date and stays correct offline. */
 export function getExpiryState(expiresOn: string | null, today: string): ExpiryState {

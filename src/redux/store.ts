@@ -6,6 +6,9 @@ import { postQueueSlice } from "./postQueueSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { sessionSlice } from "./sessionSlice";
 
+/** By default these checks also warn about their own duration, which depends on the CPU load. */
+const DEVELOPMENT_CHECK_OPTIONS = { warnAfter: Infinity };
+
 const rootReducer = combineSlices(
   locationPermissionSlice,
   postQueueSlice,
@@ -17,11 +20,15 @@ export function createAppStore(dependencies: AppDependencies) {
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: DEVELOPMENT_CHECK_OPTIONS,
+      }),
   });
 }
 
-export type AppStore = ReturnType<typeof createAppStore>;
+type AppStore = ReturnType<typeof createAppStore>;
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,

@@ -4,7 +4,7 @@ import { enterText, pressControl } from "../support/renderApp";
 
 const server = setUpRealServer();
 
-async function switchPhone(account, path) {
+async function switchAccount(account, path) {
   await screen.unmountAsync();
   await server.launchSignedIn(account, path);
 }
@@ -37,7 +37,7 @@ test("check 8: an issued device shows as issued and appears in the worker's My d
   await pickUser("Wanda Rebar");
 
   expect(await screen.findByText("Issued")).toBeOnTheScreen();
-  await switchPhone("worker", "devices");
+  await switchAccount("worker", "devices");
   expect(await screen.findByText("Thermal camera")).toBeOnTheScreen();
 });
 
@@ -45,12 +45,12 @@ test("check 9: an approved handover changes the holder and logs an event", async
   await server.launchSignedIn("worker", "devices");
   await requestHandover("Two-way radio", "Max Mortar");
   await screen.findByText("SW-0087 · To Max Mortar");
-  await switchPhone("supervisor", "devices?section=requests");
+  await switchAccount("supervisor", "devices?section=requests");
 
   await pressControl("Approve handover of Two-way radio");
 
   await screen.findByText("Handover approved");
-  await switchPhone("storekeeper", "devices?section=inventory");
+  await switchAccount("storekeeper", "devices?section=inventory");
   await openInventoryDevice("SW-0087");
   expect(await screen.findByText("Max Mortar")).toBeOnTheScreen();
   expect(await screen.findByText("Handed to Max Mortar")).toBeOnTheScreen();

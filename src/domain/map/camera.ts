@@ -10,7 +10,7 @@ import {
 } from "./projection";
 
 /** The margins of the map, in dp, in which a position would be hidden or its pin cut off. */
-export type MapPadding = { top: number; bottom: number; horizontal: number };
+type MapPadding = { top: number; bottom: number; horizontal: number };
 
 /** Below this zoom the world is shorter than a phone's screen. */
 const MIN_ZOOM = 2;

@@ -64,10 +64,7 @@ export async function followLinks(page: Page, ...names: string[]): Promise<void>
   }
 }
 
-export async function signIn(
-  page: Page,
-  credentials: { email: string; password: string },
-): Promise<void> {
+async function signIn(page: Page, credentials: { email: string; password: string }): Promise<void> {
   await fillFields(page, { Email: credentials.email, Password: credentials.password });
   await clickButton(page, "Sign in");
 }

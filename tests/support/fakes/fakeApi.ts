@@ -32,8 +32,6 @@ export function createFakeApi() {
   };
 }
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 function parseRequest({
   method = "",
   baseURL,

@@ -4,7 +4,7 @@ import type { FileStorage } from "../../../src/domain/dependencies/FileStorage";
 
 type DocumentSelection = { name: string; mimeType: string; content: Uint8Array };
 
-export interface FakeDocumentPicker extends DocumentPicker {
+interface FakeDocumentPicker extends DocumentPicker {
   /** Sets the document that the user selects. Null, the default, cancels. */
   setNextDocument(document: DocumentSelection | null): void;
 }

@@ -5,7 +5,7 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 import type { FileStorage } from "../../../src/domain/dependencies/FileStorage";
 import { createUploadPart } from "../../../src/infrastructure/createUploadPart";
 
-export interface FakeFileStorage extends FileStorage {
+interface FakeFileStorage extends FileStorage {
   /** While the storage is full, every write rejects. */
   setStorageFull(isFull: boolean): void;
   /** Deletes the cache directory's content, as the system does when space is low. */

@@ -7,7 +7,7 @@ import type { PhotoPicker } from "../../../src/domain/dependencies/PhotoPicker";
 
 const PHOTO_CONTENT = readFileSync(join(__dirname, "../fixtures/photo.jpg"));
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** Sets how many photos the user selects: 1 by default, and 0 to cancel. */
   setNextPhotoCount(count: number): void;
 }

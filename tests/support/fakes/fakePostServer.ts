@@ -17,7 +17,7 @@ const FAULT_RESPONSES = {
   captivePortal: { body: "<html></html>" },
 } as const;
 
-export type Fault = "none" | "lostResponse" | keyof typeof FAULT_RESPONSES;
+type Fault = "none" | "lostResponse" | keyof typeof FAULT_RESPONSES;
 
 const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
 

@@ -3,7 +3,7 @@ import type { Zxy } from "protomaps-leaflet";
 import type { Bounds, Coordinate } from "./geometry";
 
 /** A rectangle of tiles; the maximum indexes are inclusive. */
-export type TileRange = { zoom: number; minX: number; minY: number; maxX: number; maxY: number };
+type TileRange = { zoom: number; minX: number; minY: number; maxX: number; maxY: number };
 export type CoveredArea = {
   zoom: number;
   west: number;
