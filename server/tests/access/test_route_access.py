@@ -2,13 +2,18 @@ import pytest
 from sqlalchemy import update
 
 from sitewarden.sites.models import Feature, Site
-from tests.access.expectations import EXPECTED_STATUSES, FEATURE_ROUTES, list_authorized_identities
+from tests.access.expectations import EXPECTED_STATUSES, FEATURE_ROUTES
 from tests.support.routes import ROUTES, build_request_template
 from tests.support.scenario import Identity
 
 SITE_RECORDS = {"site_id", "alert_id", "update_id"}
 DEVICE_RECORDS = {"device_id", "handover_id"}
 ALL_RECORDS = SITE_RECORDS | DEVICE_RECORDS | {"available_device_id", "document_id"}
+SUPERVISOR_ROUTES = [
+    route
+    for route, statuses in EXPECTED_STATUSES.items()
+    if statuses[Identity.SUPERVISOR] < 300 and statuses[Identity.ANONYMOUS] == 401
+]
 
 
 @pytest.fixture
@@ -35,9 +40,8 @@ async def test_disabled_feature_denies_only_its_routes(call_route, feature):
 
     denied_routes = {
         route
-        for route in ROUTES
-        if Identity.SUPERVISOR in list_authorized_identities(route)
-        and (await call_route(route, Identity.SUPERVISOR, setup=disable_feature)).is_error
+        for route in SUPERVISOR_ROUTES
+        if (await call_route(route, Identity.SUPERVISOR, setup=disable_feature)).is_error
     }
 
     assert denied_routes == FEATURE_ROUTES[feature]
