@@ -45,6 +45,7 @@ class Device(Record):
     __tablename__ = "devices"
     __table_args__ = (
         CheckConstraint("(status = 'issued') = (holder_id IS NOT NULL)", "holder_matches_status"),
+        Index(None, "asset_tag"),
         Index(None, "asset_tag_key", unique=True, postgresql_include=["search_text"]),
         Index(None, "status", "asset_tag_key", postgresql_include=["search_text"]),
         Index(None, "holder_id", "asset_tag_key"),

@@ -1,4 +1,4 @@
-"""Add covering indexes for user search, charts and forecasts"""
+"""Add indexes for device upserts, user search, charts and forecasts"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -8,6 +8,7 @@ down_revision = "0009"
 
 
 def upgrade() -> None:
+    op.create_index("ix_devices_asset_tag", "devices", ["asset_tag"])
     search_text = sa.Computed("lower(display_name || ' ' || trade)", persisted=True)
     op.add_column("users", sa.Column("search_text", sa.Text(), search_text, nullable=False))
     _recreate_indexes(
@@ -19,6 +20,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     _recreate_indexes(user_columns=[], bucket_columns=[])
     op.drop_column("users", "search_text")
+    op.drop_index("ix_devices_asset_tag")
 
 
 def _recreate_indexes(*, user_columns: list[str], bucket_columns: list[str]) -> None:
