@@ -10,7 +10,7 @@ async function switchAccount(account, path) {
 }
 
 async function openInventoryDevice(assetTag) {
-  await enterText("Search name, asset tag or serial", assetTag);
+  await enterText("Search name, tag or serial", assetTag);
   await pressControl(new RegExp(assetTag));
 }
 

@@ -10,7 +10,7 @@ import {
 import * as deviceIcon from "../common/DeviceIcon";
 
 const INVENTORY_PATH = "devices?section=inventory";
-const SEARCH_LABEL = "Search name, asset tag or serial";
+const SEARCH_LABEL = "Search name, tag or serial";
 
 async function launchInventory() {
   const devices = [buildDevice(), buildDevice({ name: "Gas detector", status: "repair" })];

@@ -28,7 +28,7 @@ export function InventorySection() {
       <CachedDataBanner query={devicesQuery} />
       <View style={styles.search}>
         <SearchField
-          placeholder="Search name, asset tag or serial"
+          placeholder="Search name, tag or serial"
           value={searchText}
           onChangeText={setSearchText}
         />
