@@ -14,7 +14,6 @@ from tests.support.updates import post_comment
 
 ALERT_BATCH_SIZE = 20
 CLIENTS_PER_OPERATION = 2
-REQUEST_INTERVAL_SECONDS = 0.01
 
 
 class Workload:
@@ -49,6 +48,7 @@ class Workload:
         await wait_until(lambda: all(len(result) >= count for result, count in targets))
 
     async def _repeat_operation(self, operation):
+        """Never pauses, so that a fault finds requests in progress."""
         while self._is_running:
             try:
                 await operation()
@@ -56,7 +56,6 @@ class Workload:
                 self.errors.add(get_error(error.response))
             except httpx.TransportError:
                 self.errors.add("no response")
-            await asyncio.sleep(REQUEST_INTERVAL_SECONDS)
 
     async def _create_comment(self):
         response = await post_comment(self._client, self._user_headers, self._update)
