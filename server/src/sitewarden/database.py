@@ -39,6 +39,8 @@ from sqlalchemy.orm import (
     registry,
 )
 
+from sitewarden.connection_pool import FairQueuePool
+
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
@@ -96,6 +98,7 @@ def build_engine_url(database_url: str) -> URL:
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         build_engine_url(database_url),
+        poolclass=FairQueuePool,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

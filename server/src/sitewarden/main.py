@@ -23,6 +23,8 @@ from sitewarden.realtime.openapi import document_live_events
 from sitewarden.registry import EVENT_SOURCES, ROUTERS
 
 MAX_JSON_BODY_BYTES = 5 * 1024 * 1024
+# Python's default starts several collections within one list response.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_api() -> FastAPI:
@@ -65,6 +67,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # A full collection would otherwise pause all requests to scan the imported modules' objects.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with run_listener(app.state.settings.database_url, app.state.engine, app.state.gateway):
         yield
     await app.state.engine.dispose()
