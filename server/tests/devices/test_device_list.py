@@ -1,7 +1,7 @@
 import pytest
 
 from sitewarden.devices.models import DeviceStatus
-from sitewarden.devices.search import SCAN_LIMIT
+from sitewarden.devices.search import INDEX_MATCH_LIMIT
 from tests.support.devices import build_device, create_device
 from tests.support.responses import collect_pages, list_field
 
@@ -35,16 +35,17 @@ async def test_search_is_literal(session, list_asset_tags, search):
     assert await list_asset_tags(search=search) == []
 
 
-async def test_search_pages_through_matches_beyond_the_scan_limit(session, list_asset_tags):
-    asset_tags = [f"T{index:05}" for index in range(SCAN_LIMIT + 20)]
-    expected_tags = asset_tags[:4] + asset_tags[-5:]
+@pytest.mark.parametrize("match_count", [INDEX_MATCH_LIMIT - 1, INDEX_MATCH_LIMIT * 2])
+async def test_search_pages_through_rare_and_common_matches(session, list_asset_tags, match_count):
+    asset_tags = [f"T{index:05}" for index in range(match_count * 2)]
+    expected_tags = asset_tags[::2]
     session.add_all(
         build_device(asset_tag=tag, name="Laser" if tag in expected_tags else "Drill")
-        for tag in asset_tags
+        for tag in reversed(asset_tags)
     )
     await session.commit()
 
-    assert await list_asset_tags(search="laser", limit=3) == expected_tags
+    assert await list_asset_tags(search="laser", limit=100) == expected_tags
 
 
 async def test_search_combines_with_status(session, list_asset_tags):

@@ -1,8 +1,8 @@
 """Substring search over name, asset tag and serial number.
 
 An ordered scan finds a page of a common term at once, but reads every device for a rare one. The
-n-gram index does the reverse. PostgreSQL cannot tell which kind a term is, so the statement scans
-a bounded number of devices first and reads the index only if they do not fill the page.
+n-gram index does the reverse. PostgreSQL cannot tell which kind a term is, so the statement reads
+a bounded number of matches from the index first, and scans only if it reaches that bound.
 """
 
 from sqlalchemy import (
@@ -16,7 +16,7 @@ from sitewarden.database import SEARCH_TERM
 from sitewarden.devices.models import SEARCH_NGRAMS, Device
 from sitewarden.pagination import ROW_LIMIT, AnySelect
 
-SCAN_LIMIT = 2000
+INDEX_MATCH_LIMIT = 300
 
 # list_ngrams(text, min_length) returns the substrings of min_length to 3 characters.
 TERM_NGRAMS = func.list_ngrams(SEARCH_TERM, func.least(func.length(SEARCH_TERM), 3))
@@ -28,27 +28,18 @@ def select_matching_keys(candidates: AnySelect) -> CompoundSelect[str]:
 
     `candidates` selects `asset_tag_key` in ascending order.
     """
-    scanned = candidates.add_columns(Device.search_text).limit(SCAN_LIMIT).subquery()
-    scanned_matches = (
-        select(scanned.c.asset_tag_key)
-        .where(func.strpos(scanned.c.search_text, SEARCH_TERM) > 0)
-        .order_by(scanned.c.asset_tag_key)
-        .limit(ROW_LIMIT)
-        .cte("scanned_matches")
-    )
-    is_page_full = select(func.count()).select_from(scanned_matches).scalar_subquery() == ROW_LIMIT
-
+    matches = candidates.where(func.strpos(Device.search_text, SEARCH_TERM) > 0)
     indexed_matches = (
-        candidates.order_by(None)
-        .limit(None)
-        .where(HAS_TERM_NGRAMS, func.strpos(Device.search_text, SEARCH_TERM) > 0)
+        matches.where(HAS_TERM_NGRAMS)
+        .order_by(None)
+        .limit(INDEX_MATCH_LIMIT)
         .cte("indexed_matches")
-        .prefix_with("MATERIALIZED")
     )
+    indexed_count = select(func.count()).select_from(indexed_matches).scalar_subquery()
     return union_all(
-        select(scanned_matches).where(is_page_full),
+        matches.where(indexed_count == INDEX_MATCH_LIMIT),
         select(indexed_matches)
-        .where(~is_page_full)
+        .where(indexed_count < INDEX_MATCH_LIMIT)
         .order_by(indexed_matches.c.asset_tag_key)
         .limit(ROW_LIMIT),
     )
