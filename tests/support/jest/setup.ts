@@ -1,4 +1,5 @@
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 import { installFakeTileArchive } from "../fakes/fakeTileArchive";
 
@@ -46,6 +47,8 @@ globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormDat
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
+// TanStack Query updates components from a timer, which may fire between a test's steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => jest.requireMock("@react-native-async-storage/async-storage").clear());
 beforeEach(() => void installFakeTileArchive());
