@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 /** Name prefixes of the packages that publish ES modules, Flow or JSX. */
 const UNTRANSPILED_PACKAGES = [
   "@expo",
@@ -5,7 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "@reduxjs",
-  "@shopify",
+  "@shopify/flash-list",
   "d3-",
   "expo",
   "iconsax-react-nativejs",
@@ -35,7 +37,12 @@ function createProject(platform, testDirectories) {
       "@shopify/react-native-skia/jestSetup.js",
     ],
     setupFilesAfterEnv: ["<rootDir>/tests/support/jest/setup.ts"],
-    moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
+    moduleNameMapper: {
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      // Skia's CommonJS build saves transpiling several hundred files.
+      "^@shopify/react-native-skia/lib/module/mock$":
+        "@shopify/react-native-skia/lib/commonjs/mock",
+    },
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
@@ -49,6 +56,8 @@ module.exports = {
     createProject("ios", ["src", "dev", "tests/acceptance"]),
     createProject("android", ["src/infrastructure", "tests/acceptance"]),
   ],
+  // Each acceptance file runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // React Native loads modules lazily, so with an empty cache the first test also transpiles them.
   testTimeout: 120_000,
 };

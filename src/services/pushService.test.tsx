@@ -31,7 +31,7 @@ test("sends the token again after a 503 response", async () => {
   jest.useFakeTimers();
   const { api, launchSignedIn } = createTestApp();
   api.setError("PATCH /me", 503);
-  await launchSignedIn("alerts");
+  await launchSignedIn();
   await screen.findByRole("tab", { name: "Map" });
 
   await act(async () => jest.advanceTimersByTime(REGISTRATION_RETRY_DELAY_MS));

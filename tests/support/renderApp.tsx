@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { App } from "../../App";
 import type { Profile, SiteResponse } from "../../src/api/generated";
@@ -48,8 +48,9 @@ export async function setOnline(dependencies: TestDependencies, isOnline: boolea
 
 /** Waits for an enabled control and presses it. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // Between an awaited query and a press, a list could unmount or recycle the control.
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
+  await act(async () => {});
 }
 
 export async function enterText(label: string, text: string): Promise<void> {

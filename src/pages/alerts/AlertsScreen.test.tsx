@@ -153,6 +153,8 @@ describe("with 1,000 alerts loaded", () => {
   /** Each render of a card formats its alert's `createdAt` once. */
   async function listRenderedTimes(eventName, payload) {
     const { socketServer } = await launchWithAlerts(alerts);
+    // The list mounts the rows below the viewport in a later frame.
+    await screen.findByText("Alert 20");
     const renderSpy = jest.spyOn(instants, "formatTime");
     await socketServer.emitEvent(eventName, payload);
     await screen.findByText(payload.message);

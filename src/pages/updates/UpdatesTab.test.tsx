@@ -65,14 +65,17 @@ test("adds a live post", async () => {
 test("a live comment renders only its post again", async () => {
   const updates = Array.from({ length: 1000 }, () => buildUpdate({ siteId: site.id }));
   const { socketServer } = await launchFeed({ site, updates });
-  await screen.findAllByText("Add a comment");
+  // The list mounts further rows in later frames; their first render does not count.
+  const mountedCount = (await screen.findAllByText("Add a comment")).length;
+  const mountedIds = updates.slice(0, mountedCount).map(({ id }) => id);
   // Each render of a card calls this function once.
   const renderSpy = jest.spyOn(photoSources, "listPhotoSources");
 
   await socketServer.emitEvent("comment:new", buildComment(updates[1]));
 
   expect(await screen.findByText("1 comment")).toBeOnTheScreen();
-  expect(renderSpy.mock.calls.map(([update]) => update.id)).toEqual([updates[1].id]);
+  const renderedIds = renderSpy.mock.calls.map(([update]) => update.id);
+  expect(renderedIds.filter((id) => mountedIds.includes(id))).toEqual([updates[1].id]);
 });
 
 test("a rejected post shows why it failed", async () => {
