@@ -11,6 +11,7 @@ from sitewarden.users.models import User
 # Equals `date`, for queries over all sites and users. The planner would misuse an index on the
 # plain column for one site's or user's entries on dates newer than the table's statistics.
 INDEXED_DATE = literal_column("(date + 0)", Date)
+SHIFT_COLUMN_NAMES = ["id", "clock_in", "clock_out", "break_minutes"]
 
 
 class TimesheetEntry(Record):
@@ -22,8 +23,9 @@ class TimesheetEntry(Record):
             "break_minutes >= 0 AND clock_out - clock_in >= break_minutes * interval '1 minute'",
             "break_within_shift",
         ),
-        Index(None, "site_id", "date"),
-        Index(None, "user_id", "date"),
+        # Covering indexes: in the table, each entry of a site or user is on a different page.
+        Index(None, "site_id", "date", postgresql_include=["user_id", *SHIFT_COLUMN_NAMES]),
+        Index(None, "user_id", "date", postgresql_include=["site_id", *SHIFT_COLUMN_NAMES]),
         Index("ix_timesheet_entries_date", INDEXED_DATE),
         Index(
             "ix_timesheet_entries_completed",

@@ -49,11 +49,13 @@ def upgrade() -> None:
         op.f("ix_timesheet_entries_site_id_date"),
         "timesheet_entries",
         ["site_id", "date"],
+        postgresql_include=["user_id", "id", "clock_in", "clock_out", "break_minutes"],
         unique=False,
     )
     op.create_index(
         op.f("ix_timesheet_entries_user_id_date"),
         "timesheet_entries",
         ["user_id", "date"],
+        postgresql_include=["site_id", "id", "clock_in", "clock_out", "break_minutes"],
         unique=False,
     )
