@@ -8,7 +8,7 @@ from sitewarden.api_keys.models import ApiKeyScope
 from sitewarden.auth.sessions import start_session
 from sitewarden.clock import get_current_time
 from sitewarden.config import Settings
-from sitewarden.main import create_app
+from sitewarden.main import close_pooled_connections, create_app
 from sitewarden.users.models import Role
 from tests.support.factories import (
     build_bearer_headers,
@@ -68,7 +68,7 @@ def settings(database_url, mail_sink, tmp_path_factory):
 async def app(settings):
     app = create_app(settings)
     yield app
-    await app.state.engine.dispose()
+    await close_pooled_connections(app)
 
 
 @pytest.fixture

@@ -41,7 +41,7 @@ from sqlalchemy.orm import (
 
 from sitewarden.connection_pool import FairQueuePool
 
-POOL_SIZE = 10
+POOL_SIZE = 5
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
 # With the system's defaults, a connection waits for hours on a host that vanished.
@@ -95,28 +95,34 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, **engine_options: object) -> AsyncEngine:
     return create_async_engine(
         build_engine_url(database_url),
         poolclass=FairQueuePool,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # The most recently used connection is the most likely to have a statement prepared.
+        pool_use_lifo=True,
         connect_args={**TIMEOUT_OPTIONS, "options": "-c timezone=UTC"},
         hide_parameters=True,
+        **engine_options,
+    )
+
+
+def create_read_engine(database_url: str) -> AsyncEngine:
+    """Its sessions save the round trips of BEGIN and COMMIT, so they must not write or lock.
+
+    They read the same data: under READ COMMITTED, each statement has its own snapshot anyway. The
+    engine has its own pool, so writes that wait for a lock cannot delay them.
+    """
+    return create_database_engine(
+        database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
     )
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
-
-
-def create_read_session_factory(engine: AsyncEngine) -> SessionFactory:
-    """Its sessions save the round trips of BEGIN and COMMIT, so they must not write or lock.
-
-    They read the same data: under READ COMMITTED, each statement has its own snapshot anyway.
-    """
-    return create_session_factory(engine.execution_options(isolation_level="AUTOCOMMIT"))
 
 
 @asynccontextmanager

@@ -10,11 +10,7 @@ from fastapi import FastAPI
 from sitewarden.admin.application import mount_back_office
 from sitewarden.body_limit import BodyLimitMiddleware
 from sitewarden.config import Settings
-from sitewarden.database import (
-    create_database_engine,
-    create_read_session_factory,
-    create_session_factory,
-)
+from sitewarden.database import create_database_engine, create_read_engine, create_session_factory
 from sitewarden.error_handlers import ErrorResponse, register_error_handlers
 from sitewarden.logs import RequestLogMiddleware, configure_logging
 from sitewarden.realtime.gateway import SocketGateway
@@ -56,11 +52,17 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
-    app.state.read_session_factory = create_read_session_factory(app.state.engine)
+    app.state.read_engine = create_read_engine(settings.database_url)
+    app.state.read_session_factory = create_session_factory(app.state.read_engine)
     app.state.gateway = SocketGateway(settings, app.state.read_session_factory, EVENT_SOURCES)
     app.mount("/socket.io", app.state.gateway.asgi_app)
     mount_back_office(app)
     return app
+
+
+async def close_pooled_connections(app: FastAPI) -> None:
+    await app.state.engine.dispose()
+    await app.state.read_engine.dispose()
 
 
 @asynccontextmanager
@@ -68,6 +70,11 @@ async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # A full collection would otherwise pause all requests to scan the imported modules' objects.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    async with run_listener(app.state.settings.database_url, app.state.engine, app.state.gateway):
+    async with run_listener(
+        app.state.settings.database_url,
+        app.state.gateway,
+        # A database restart that ends the listener's connection ends the pooled ones as well.
+        on_failure=lambda: close_pooled_connections(app),
+    ):
         yield
-    await app.state.engine.dispose()
+    await close_pooled_connections(app)

@@ -8,7 +8,7 @@ from sitewarden.admin import service
 from sitewarden.admin.models import AdminSession, PasswordAttempts
 from sitewarden.admin.schemas import NewCredentials
 from sitewarden.admin.tasks import delete_expired_admin_data
-from sitewarden.main import create_app
+from sitewarden.main import close_pooled_connections, create_app
 from tests.support.admin import (
     ADMIN_CREDENTIALS,
     create_browser,
@@ -55,7 +55,7 @@ async def test_attempt_limit_holds_on_another_worker(browser, settings):
 
     async with create_browser(other_app) as other_browser:
         response = await sign_in(other_browser)
-    await other_app.state.engine.dispose()
+    await close_pooled_connections(other_app)
 
     assert "Too many attempts. Try again in 15 min." in response.text
 

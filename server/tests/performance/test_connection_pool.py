@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import AsyncExitStack
 
 import pytest
 from sqlalchemy import exc
@@ -36,3 +37,16 @@ async def test_every_waiting_caller_times_out(engine):
         errors = await asyncio.gather(engine.connect(), engine.connect(), return_exceptions=True)
 
     assert list(map(type, errors)) == [exc.TimeoutError, exc.TimeoutError]
+
+
+async def test_read_succeeds_while_writes_hold_every_connection(
+    app, client, session, worker_headers
+):
+    await session.close()
+    async with AsyncExitStack() as stack:
+        for _ in range(database.POOL_SIZE):
+            await stack.enter_async_context(app.state.engine.begin())
+
+        response = await client.get("/alerts", headers=worker_headers)
+
+    assert response.status_code == 200

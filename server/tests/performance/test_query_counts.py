@@ -5,7 +5,7 @@ import re
 
 import httpx
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from benchmarks.companies import CompanySize, generate_company
 from benchmarks.endpoints import SCENARIOS
@@ -131,7 +131,7 @@ EXPECTED_QUERY_COUNTS = {
 
 
 @pytest.fixture
-def count_queries(app, client):
+def count_queries(client):
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):
@@ -143,9 +143,9 @@ def count_queries(app, client):
         assert response.is_success, f"{request}: {response.text}"
         return len(statements)
 
-    event.listen(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement)
     yield count_request_queries
-    event.remove(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 @pytest.mark.parametrize("size", [FEW_ROWS, MANY_ROWS], ids=["few rows", "many rows"])

@@ -1,12 +1,11 @@
 """Forwards PostgreSQL notifications to this worker's sockets."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
 
 import psycopg
 import structlog
-from sqlalchemy.ext.asyncio import AsyncEngine
 
 from sitewarden.database import TIMEOUT_OPTIONS, build_libpq_url
 from sitewarden.realtime.events import CHANNEL, Notification
@@ -20,7 +19,7 @@ RECONNECT_DELAY_SECONDS = 1
 
 @asynccontextmanager
 async def run_listener(
-    database_url: str, engine: AsyncEngine, gateway: SocketGateway
+    database_url: str, gateway: SocketGateway, *, on_failure: Callable[[], Awaitable[None]]
 ) -> AsyncIterator[None]:
     """Listens until the context exits. Entering waits for the first connection attempt."""
     first_attempt = asyncio.Event()
@@ -39,8 +38,7 @@ async def run_listener(
                 first_attempt.set()
                 # Events may have been missed. A disconnected app polls, and refetches on reconnect.
                 await gateway.drop_sockets()
-                # A database restart has closed the pooled connections as well.
-                await engine.dispose()
+                await on_failure()
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     task = asyncio.create_task(forward_notifications())
