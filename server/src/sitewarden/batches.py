@@ -13,7 +13,7 @@ from sqlalchemy.orm.interfaces import ORMOption
 
 from sitewarden.database import Record, acquire_named_lock, match_any
 from sitewarden.errors import FieldError, InvalidFieldsError
-from sitewarden.schemas import Item, RequestModel, ResponseModel
+from sitewarden.schemas import Item, RequestModel, ResponseModel, RowModel
 
 MAX_BATCH_SIZE = 5000
 
@@ -22,7 +22,8 @@ class Batch(RequestModel, Generic[Item]):
     items: Annotated[list[Item], Field(max_length=MAX_BATCH_SIZE)]
 
 
-class RecordId(ResponseModel):
+@dataclass
+class RecordId(RowModel):
     id: UUID
 
 

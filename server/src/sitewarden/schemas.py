@@ -1,9 +1,17 @@
 """Base classes and field types of request and response bodies."""
 
+from dataclasses import dataclass
 from datetime import UTC, date, datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, Self, TypeVar
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints, model_validator
+from pydantic import (
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
@@ -36,6 +44,22 @@ class ResponseModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True
     )
+
+
+@dataclass
+class RowModel:
+    """A record in a response or live event. Each subclass must be a dataclass as well.
+
+    Its values come from typed columns, so Pydantic serializes them without validating them first.
+    """
+
+    __pydantic_config__ = ResponseModel.model_config
+
+    @classmethod
+    def from_row(cls, row: dict[str, Any], **computed_values: object) -> Self:
+        """Takes each field from `computed_values` or `row`, and ignores other columns."""
+        values = row | computed_values
+        return cls(*[values[name] for name in cls.__dataclass_fields__])
 
 
 class RequestModel(BaseModel):

@@ -103,7 +103,7 @@ async def load_alert_payloads(
     session: AsyncSession, alert_ids: Sequence[UUID]
 ) -> list[AlertPayload]:
     statement = SELECT_PAYLOADS.where(match_any(Alert.id, alert_ids)).order_by(Alert.created_at)
-    return [AlertPayload(**row) for row in await fetch_rows(session, statement)]
+    return [AlertPayload.from_row(row) for row in await fetch_rows(session, statement)]
 
 
 @cache
@@ -142,8 +142,8 @@ def _build_page_statement(
 
 def _build_alert(row: RowValues, caller: Caller) -> AlertResponse:
     can_manage = has_permission(caller.role, Permission.MANAGE_ALERTS)
-    return AlertResponse(
-        **row,
+    return AlertResponse.from_row(
+        row,
         read_by={caller.id: not row["is_unread"]},
         allowed_actions=NEXT_ACTIONS[row["state"]] if can_manage else [],
     )

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
@@ -7,7 +8,7 @@ from pydantic import Field
 
 from sitewarden.alerts.models import AlertSource, AlertState, Severity
 from sitewarden.pagination import PageQuery
-from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, Text
+from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, RowModel, Text
 
 
 class AlertAction(StrEnum):
@@ -34,7 +35,8 @@ class ResolveAlertRequest(RequestModel):
     note: Annotated[Text, Field(min_length=5, max_length=2000)]
 
 
-class AlertSummary(ResponseModel):
+@dataclass
+class AlertSummary(RowModel):
     id: UUID
     source: AlertSource
     severity: Severity
@@ -42,6 +44,7 @@ class AlertSummary(ResponseModel):
     created_at: datetime
 
 
+@dataclass
 class AlertPayload(AlertSummary):
     """The fields of an alert that are the same for every caller."""
 
@@ -59,6 +62,7 @@ class AlertPayload(AlertSummary):
     resolution_note: str | None
 
 
+@dataclass
 class AlertResponse(AlertPayload):
     read_by: dict[UUID, bool]
     allowed_actions: list[AlertAction]

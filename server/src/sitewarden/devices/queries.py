@@ -96,7 +96,7 @@ async def list_device_events(
         EVENT_KEYSET.paginate_statement(SELECT_EVENTS, has_cursor=bool(query.cursor)),
         query,
         parameters={"device_id": device.id},
-        build_item=lambda row: DeviceEventResponse(**row),
+        build_item=DeviceEventResponse.from_row,
     )
 
 

@@ -51,12 +51,12 @@ def is_deletable(status: DeviceStatus, *, ever_issued: bool) -> bool:
 
 
 def build_device_payload(row: RowValues) -> DevicePayload:
-    return DevicePayload(**row, holder_photo_url=build_photo_url(row["holder_photo_path"]))
+    return DevicePayload.from_row(row, holder_photo_url=build_photo_url(row["holder_photo_path"]))
 
 
 def build_device(row: RowValues, caller: Caller) -> DeviceResponse:
-    return DeviceResponse(
-        **row,
+    return DeviceResponse.from_row(
+        row,
         holder_photo_url=build_photo_url(row["holder_photo_path"]),
         allowed_actions=_list_holder_actions(row, caller) + _list_inventory_actions(row, caller),
     )

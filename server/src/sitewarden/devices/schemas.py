@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
@@ -7,7 +8,7 @@ from pydantic import Field
 
 from sitewarden.devices.models import DeviceCondition, DeviceEventKind, DeviceStatus
 from sitewarden.pagination import Page, PageQuery
-from sitewarden.schemas import RequestModel, ResponseModel, SearchText, ShortText, Text
+from sitewarden.schemas import RequestModel, ResponseModel, RowModel, SearchText, ShortText, Text
 
 # With `name`, these limits keep an index row below PostgreSQL's 2,704 bytes.
 AssetTag = Annotated[Text, Field(min_length=1, max_length=100)]
@@ -60,7 +61,8 @@ class DeviceListQuery(EquipmentQuery):
     asset_tag: Text | None = None
 
 
-class DevicePayload(ResponseModel):
+@dataclass
+class DevicePayload(RowModel):
     """The fields of a device that are the same for every caller."""
 
     id: UUID
@@ -80,6 +82,7 @@ class DevicePayload(ResponseModel):
     updated_at: datetime
 
 
+@dataclass
 class DeviceResponse(DevicePayload):
     allowed_actions: list[DeviceAction]
 
@@ -95,7 +98,8 @@ class EquipmentPage(Page[DeviceResponse]):
     counts: DeviceCounts
 
 
-class DeviceEventResponse(ResponseModel):
+@dataclass
+class DeviceEventResponse(RowModel):
     id: UUID
     device_id: UUID
     kind: DeviceEventKind

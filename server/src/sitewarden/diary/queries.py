@@ -40,7 +40,7 @@ async def get_diary_entry(
     row = await fetch_row(session, SELECT_ENTRY, {"site_id": site_id, "date": entry_date})
     if row is None:
         raise DiaryEntryNotFoundError(f"Site {site_id} has no diary entry for {entry_date}.")
-    return DiaryEntryResponse(**row)
+    return DiaryEntryResponse.from_row(row)
 
 
 async def list_recent_days(session: AsyncSession, caller: Caller) -> list[DiaryDay]:
@@ -51,7 +51,7 @@ async def list_recent_days(session: AsyncSession, caller: Caller) -> list[DiaryD
         match_any(DiaryEntry.date, [entry_date for _, entry_date in day_keys]),
     )
     entries = {
-        (row["site_id"], row["date"]): DiaryEntryResponse(**row)
+        (row["site_id"], row["date"]): DiaryEntryResponse.from_row(row)
         for row in await fetch_rows(session, statement)
     }
 

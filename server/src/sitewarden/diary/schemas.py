@@ -1,10 +1,11 @@
 import datetime
+from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from sitewarden.schemas import CalendarDate, ExternalId, RequestModel, ResponseModel, Text
+from sitewarden.schemas import CalendarDate, ExternalId, RequestModel, ResponseModel, RowModel, Text
 
 DiaryText = Annotated[Text, Field(max_length=10_000)]
 
@@ -18,7 +19,8 @@ class DiaryItem(RequestModel):
     incidents: DiaryText
 
 
-class DiaryEntryResponse(ResponseModel):
+@dataclass
+class DiaryEntryResponse(RowModel):
     id: UUID
     site_id: UUID
     date: datetime.date

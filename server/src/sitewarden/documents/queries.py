@@ -28,14 +28,14 @@ async def list_documents(
         _build_page_statement(has_cursor=bool(query.cursor)),
         query,
         parameters={"user_id": user_id},
-        build_item=DocumentResponse.model_validate,
+        build_item=DocumentResponse.from_row,
     )
 
 
 async def get_document(session: AsyncSession, user_id: UUID, document_id: UUID) -> DocumentResponse:
     parameters = {"user_id": user_id, "document_id": document_id}
     [row] = await fetch_rows(session, SELECT_OWN_DOCUMENT, parameters)
-    return DocumentResponse.model_validate(row)
+    return DocumentResponse.from_row(row)
 
 
 @cache

@@ -1,9 +1,10 @@
+from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
 from sitewarden.documents.models import DocumentType
 from sitewarden.media.schemas import MediaPath
-from sitewarden.schemas import CalendarDate, RequestModel, ResponseModel, ShortText
+from sitewarden.schemas import CalendarDate, RequestModel, RowModel, ShortText
 
 
 class CreateDocumentRequest(RequestModel):
@@ -13,7 +14,8 @@ class CreateDocumentRequest(RequestModel):
     expires_on: CalendarDate | None = None
 
 
-class DocumentResponse(ResponseModel):
+@dataclass
+class DocumentResponse(RowModel):
     """`contentType` and `sizeBytes` describe the file as stored."""
 
     id: UUID

@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -40,6 +39,7 @@ from sitewarden.handovers.schemas import (
 from sitewarden.pagination import ROW_LIMIT, AnySelect, Keyset, Page
 from sitewarden.users.models import User
 from sitewarden.users.queries import build_user_summary, list_summary_columns
+from sitewarden.users.schemas import UserSummary
 
 HANDOVER_KEYSET = Keyset(HandoverRequest.created_at, HandoverRequest.id, descending=True)
 
@@ -139,7 +139,7 @@ async def load_handover_payloads(
     rows = await fetch_rows(
         session, SELECT_PAYLOADS.where(match_any(HandoverRequest.id, handover_ids))
     )
-    return [HandoverPayload(**_build_payload_fields(row)) for row in rows]
+    return [HandoverPayload.from_row(row, **_build_parties(row)) for row in rows]
 
 
 @cache
@@ -179,12 +179,11 @@ def _merge_party_pages(keys: AnySelect) -> Subquery:
     )
 
 
-def _build_payload_fields(row: RowValues) -> dict[str, Any]:
-    return dict(
-        **row,
-        from_user=build_user_summary(row, "requester_"),
-        to_user=build_user_summary(row, "recipient_"),
-    )
+def _build_parties(row: RowValues) -> dict[str, UserSummary]:
+    return {
+        "from_user": build_user_summary(row, "requester_"),
+        "to_user": build_user_summary(row, "recipient_"),
+    }
 
 
 def _build_handover(row: RowValues, caller: Caller) -> HandoverResponse:
@@ -194,4 +193,4 @@ def _build_handover(row: RowValues, caller: Caller) -> HandoverResponse:
             actions += [HandoverAction.APPROVE, HandoverAction.REJECT]
         if row["from_user_id"] == caller.id:
             actions.append(HandoverAction.CANCEL)
-    return HandoverResponse(**_build_payload_fields(row), allowed_actions=actions)
+    return HandoverResponse.from_row(row, **_build_parties(row), allowed_actions=actions)

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
@@ -7,7 +8,7 @@ from pydantic import Field
 
 from sitewarden.handovers.models import HandoverState
 from sitewarden.pagination import PageQuery
-from sitewarden.schemas import RequestModel, ResponseModel, Text
+from sitewarden.schemas import RequestModel, ResponseModel, RowModel, Text
 from sitewarden.users.schemas import UserSummary
 
 
@@ -34,7 +35,8 @@ class HandoverListQuery(PageQuery):
     decided: bool = False
 
 
-class HandoverPayload(ResponseModel):
+@dataclass
+class HandoverPayload(RowModel):
     """The fields of a handover request that are the same for every caller."""
 
     id: UUID
@@ -54,6 +56,7 @@ class HandoverPayload(ResponseModel):
     created_at: datetime
 
 
+@dataclass
 class HandoverResponse(HandoverPayload):
     allowed_actions: list[HandoverAction]
 

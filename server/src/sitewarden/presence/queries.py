@@ -71,9 +71,4 @@ async def get_presence(session: AsyncSession, caller: Caller, site_id: UUID) -> 
 
 
 def _build_person(row: RowValues) -> PersonOnSite:
-    return PersonOnSite(
-        **dict(build_user_summary(row)),
-        phone=row["phone"],
-        clocked_in_at=row["clocked_in_at"],
-        located_at=row["located_at"],
-    )
+    return PersonOnSite.from_row(row, **vars(build_user_summary(row)))

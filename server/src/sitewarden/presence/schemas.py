@@ -1,9 +1,11 @@
+from dataclasses import dataclass
 from datetime import datetime
 
 from sitewarden.schemas import ResponseModel
 from sitewarden.users.schemas import UserSummary
 
 
+@dataclass
 class PersonOnSite(UserSummary):
     """At least one of `clockedInAt` and `locatedAt` is set."""
 

@@ -19,8 +19,8 @@ SELECT_PROFILE = select(
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
     [row] = await fetch_rows(session, SELECT_PROFILE, {"user_id": user_id})
-    return Profile(
-        **row,
+    return Profile.from_row(
+        row,
         photo_url=build_photo_url(row["photo_path"]),
         permissions=list_role_permissions(row["role"]),
     )

@@ -1,4 +1,5 @@
 import re
+from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
@@ -25,6 +26,7 @@ def validate_phone(phone: str | None) -> str | None:
     return phone
 
 
+@dataclass
 class Profile(UserSummary):
     email: str
     role: Role

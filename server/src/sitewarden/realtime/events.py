@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sitewarden.schemas import ResponseModel
+from sitewarden.schemas import RowModel
 
 CHANNEL = "sitewarden_events"
 # A notification holds at most 8,000 bytes, and an id takes 39.
@@ -39,12 +39,12 @@ class Notification(BaseModel):
 class Delivery(NamedTuple):
     """One event's payload, and the ids of the users who may read it."""
 
-    payload: ResponseModel
+    payload: RowModel
     user_ids: Collection[UUID]
 
 
 class EventSource(NamedTuple):
-    payload_type: type[ResponseModel]
+    payload_type: type[RowModel]
     load_deliveries: Callable[[AsyncSession, Sequence[UUID]], Awaitable[list[Delivery]]]
 
 

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 
 import socketio
+from pydantic import TypeAdapter
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -25,6 +26,9 @@ class SocketGateway:
         self._settings = settings
         self._session_factory = session_factory
         self._event_sources = event_sources
+        self._payload_adapters = {
+            name: TypeAdapter(source.payload_type) for name, source in event_sources.items()
+        }
         self._callers_by_socket_id: dict[str, Caller] = {}
         self._is_accepting = False
         # Polling needs sticky sessions. The origin check is off because no cookie authenticates.
@@ -67,7 +71,7 @@ class SocketGateway:
             socket_ids = [key for key, caller in recipients.items() if caller.id in audience]
             # An empty `to` would broadcast to every socket.
             if socket_ids:
-                data = payload.model_dump(mode="json")
+                data = self._payload_adapters[notification.name].dump_python(payload, mode="json")
                 await self._server.emit(notification.name.value, data, to=socket_ids)
 
     async def _handle_connect(self, socket_id: str, _environ: object, auth: Any = None) -> None:

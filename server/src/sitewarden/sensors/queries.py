@@ -35,8 +35,8 @@ async def list_sensor_series(
     sensors = (await load_active_sensors(session, [site_id]))[site_id]
     series = await load_peak_series(session, [sensor["id"] for sensor in sensors], period)
     return [
-        SensorSeries(
-            **sensor,
+        SensorSeries.from_row(
+            sensor,
             sensor_id=sensor["id"],
             unit=METRICS[sensor["metric"]].unit,
             latest=build_latest_reading(sensor) if sensor["latest_at"] else None,

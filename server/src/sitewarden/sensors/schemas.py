@@ -7,7 +7,14 @@ from uuid import UUID
 from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from sitewarden.batches import MAX_BATCH_SIZE
-from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, ShortText, Timestamp
+from sitewarden.schemas import (
+    ExternalId,
+    RequestModel,
+    ResponseModel,
+    RowModel,
+    ShortText,
+    Timestamp,
+)
 from sitewarden.sensors.metrics import ReadingLevel
 from sitewarden.sensors.models import Metric
 
@@ -64,7 +71,8 @@ class IngestionResponse(ResponseModel):
     rejected: list[RejectedReading]
 
 
-class LatestReading(ResponseModel):
+@dataclass
+class LatestReading(RowModel):
     sensor_id: UUID
     site_id: UUID
     name: str
@@ -75,14 +83,14 @@ class LatestReading(ResponseModel):
     level: ReadingLevel
 
 
-# A response holds thousands of points, and a dataclass is far cheaper to build than a model.
-@dataclass(slots=True)
-class SeriesPoint:
+@dataclass
+class SeriesPoint(RowModel):
     at: datetime
     value: float
 
 
-class SensorSeries(ResponseModel):
+@dataclass
+class SensorSeries(RowModel):
     sensor_id: UUID
     name: str
     metric: Metric

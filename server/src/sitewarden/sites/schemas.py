@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import cache
 from typing import Annotated
@@ -8,7 +9,13 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from sitewarden.alerts.schemas import AlertSummary
-from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, ShortText, flush_to_zero
+from sitewarden.schemas import (
+    ExternalId,
+    RequestModel,
+    RowModel,
+    ShortText,
+    flush_to_zero,
+)
 from sitewarden.sensors.schemas import LatestReading
 from sitewarden.sites.models import Feature
 
@@ -54,7 +61,8 @@ class SiteItem(RequestModel):
     closed: bool = False
 
 
-class SiteResponse(ResponseModel):
+@dataclass
+class SiteResponse(RowModel):
     id: UUID
     name: str
     lat: float

@@ -121,7 +121,9 @@ def _build_timesheet(
 
     return TimesheetResponse(
         items=[
-            TimesheetEntryResponse(**row, user_display_name=users[row["user_id"]].display_name)
+            TimesheetEntryResponse.from_row(
+                row, user_display_name=users[row["user_id"]].display_name
+            )
             for row in rows
         ],
         totals_by_user=[

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
@@ -11,6 +12,7 @@ from sitewarden.schemas import (
     QueryModel,
     RequestModel,
     ResponseModel,
+    RowModel,
     Timestamp,
 )
 from sitewarden.users.schemas import UserSummary
@@ -47,7 +49,8 @@ class TimesheetQuery(QueryModel):
         return last_date
 
 
-class TimesheetEntryResponse(ResponseModel):
+@dataclass
+class TimesheetEntryResponse(RowModel):
     id: UUID
     user_id: UUID
     user_display_name: str

@@ -95,7 +95,7 @@ async def load_comment_payloads(
 ) -> list[CommentPayload]:
     statement = SELECT_COMMENT_PAYLOADS.where(match_any(Comment.id, comment_ids))
     return [
-        CommentPayload(**row, author=build_user_summary(row, AUTHOR_PREFIX))
+        CommentPayload.from_row(row, author=build_user_summary(row, AUTHOR_PREFIX))
         for row in await fetch_rows(session, statement)
     ]
 
@@ -113,8 +113,10 @@ def _build_comment_page_statement(*, has_cursor: bool) -> AnySelect:
 
 
 def _build_update(row: RowValues) -> UpdateResponse:
-    return UpdateResponse(**row, author=build_user_summary(row, AUTHOR_PREFIX), sync_state="sent")
+    return UpdateResponse.from_row(
+        row, author=build_user_summary(row, AUTHOR_PREFIX), sync_state="sent"
+    )
 
 
 def _build_comment(row: RowValues) -> CommentResponse:
-    return CommentResponse(**row, author=build_user_summary(row, AUTHOR_PREFIX))
+    return CommentResponse.from_row(row, author=build_user_summary(row, AUTHOR_PREFIX))

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
@@ -5,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from sitewarden.media.schemas import MediaPath
-from sitewarden.schemas import RequestModel, ResponseModel, Text
+from sitewarden.schemas import RequestModel, RowModel, Text
 from sitewarden.updates.models import UpdateCategory
 from sitewarden.users.schemas import UserSummary
 
@@ -22,7 +23,8 @@ class CreateCommentRequest(RequestModel):
     text: Annotated[Text, Field(min_length=1, max_length=500)]
 
 
-class UpdateResponse(ResponseModel):
+@dataclass
+class UpdateResponse(RowModel):
     id: UUID
     site_id: UUID
     site_name: str
@@ -38,7 +40,8 @@ class UpdateResponse(ResponseModel):
     sync_state: Literal["sent"]
 
 
-class CommentResponse(ResponseModel):
+@dataclass
+class CommentResponse(RowModel):
     id: UUID
     update_id: UUID
     author_id: UUID
@@ -47,6 +50,7 @@ class CommentResponse(ResponseModel):
     created_at: datetime
 
 
+@dataclass
 class CommentPayload(CommentResponse):
     """A new comment, with what a client needs to update its cached copy of the post."""
 

@@ -1,4 +1,5 @@
 import re
+from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
@@ -6,7 +7,14 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from sitewarden.pagination import PageQuery
-from sitewarden.schemas import ExternalId, RequestModel, ResponseModel, SearchText, ShortText, Text
+from sitewarden.schemas import (
+    ExternalId,
+    RequestModel,
+    RowModel,
+    SearchText,
+    ShortText,
+    Text,
+)
 from sitewarden.users.models import Role
 
 # Internal domains such as `.local` are valid here; characters that delimit addresses are not.
@@ -38,7 +46,8 @@ class UserListQuery(PageQuery):
     search: SearchText = ""
 
 
-class UserSummary(ResponseModel):
+@dataclass
+class UserSummary(RowModel):
     """What any signed-in user may know about a colleague."""
 
     id: UUID
