@@ -14,13 +14,14 @@ from sqlalchemy import (
     DateTime,
     Enum,
     Executable,
+    Integer,
     MetaData,
     SelectBase,
     Text,
     any_,
-    bindparam,
     func,
     literal,
+    literal_column,
     make_url,
     select,
 )
@@ -51,9 +52,6 @@ TIMEOUT_OPTIONS: dict[str, Any] = {
     "keepalives_interval": 5,
     "keepalives_count": 3,
 }
-
-# As a subquery, the term is lowercased once instead of once per row.
-SEARCH_TERM = select(func.lower(bindparam("search", type_=Text))).scalar_subquery()
 
 SessionFactory = async_sessionmaker[AsyncSession]
 RowValues = dict[str, Any]
@@ -164,6 +162,14 @@ async def fetch_row(
 ) -> RowValues | None:
     rows = await fetch_rows(session, statement, parameters)
     return rows[0] if rows else None
+
+
+def inline_integer(value: int) -> ColumnElement[int]:
+    """Writes `value` into the SQL text, so that a prepared statement's plan can depend on it.
+
+    With a parameter in its place, PostgreSQL may plan the statement again on every execution.
+    """
+    return literal_column(f"{value:d}", Integer)
 
 
 def match_any(

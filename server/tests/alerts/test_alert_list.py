@@ -5,6 +5,7 @@ import pytest
 from sitewarden.alerts.models import AlertState, Severity
 from sitewarden.clock import get_current_time
 from tests.support.factories import create_alert, create_site, create_user
+from tests.support.responses import collect_pages
 
 
 async def list_messages(client, headers, **params):
@@ -19,6 +20,17 @@ async def test_list_merges_assigned_sites_newest_first(client, session, site, cr
         await create_alert(session, alert_site, message=str(index))
 
     assert await list_messages(client, headers) == ["2", "1", "0"]
+
+
+async def test_pages_cover_more_sites_than_one_page_holds(client, session, create_headers):
+    sites = [await create_site(session) for _ in range(5)]
+    headers = await create_headers(await create_user(session, sites=sites))
+    for index, site_index in enumerate([0, 1, 2, 3, 4, 4, 4, 0, 2]):
+        await create_alert(session, sites[site_index], message=str(index))
+
+    messages = await collect_pages(client, "/alerts", headers, "message", limit=2)
+
+    assert messages == list("876543210")
 
 
 async def test_list_filters_by_site(client, session, site, create_headers):

@@ -1,7 +1,7 @@
 import pytest
 
 from sitewarden.devices.models import DeviceStatus
-from sitewarden.devices.search import INDEX_MATCH_LIMIT
+from sitewarden.search import MAX_SCANNED_ROW_COUNT
 from tests.support.devices import build_device, create_device
 from tests.support.responses import collect_pages, list_field
 
@@ -35,10 +35,18 @@ async def test_search_is_literal(session, list_asset_tags, search):
     assert await list_asset_tags(search=search) == []
 
 
-@pytest.mark.parametrize("match_count", [INDEX_MATCH_LIMIT - 1, INDEX_MATCH_LIMIT * 2])
-async def test_search_pages_through_rare_and_common_matches(session, list_asset_tags, match_count):
-    asset_tags = [f"T{index:05}" for index in range(match_count * 2)]
-    expected_tags = asset_tags[::2]
+@pytest.mark.parametrize(
+    "match_slice",
+    [
+        pytest.param(slice(None, None, 2), id="frequent"),
+        pytest.param(slice(None, None, 100), id="rare"),
+        pytest.param(slice(MAX_SCANNED_ROW_COUNT - 100, None), id="one short of a scanned page"),
+        pytest.param(slice(MAX_SCANNED_ROW_COUNT, None), id="after the scanned rows"),
+    ],
+)
+async def test_search_pages_through_every_match(session, list_asset_tags, match_slice):
+    asset_tags = [f"T{index:05}" for index in range(MAX_SCANNED_ROW_COUNT * 2)]
+    expected_tags = asset_tags[match_slice]
     session.add_all(
         build_device(asset_tag=tag, name="Laser" if tag in expected_tags else "Drill")
         for tag in reversed(asset_tags)

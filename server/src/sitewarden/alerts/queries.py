@@ -1,8 +1,9 @@
 from collections.abc import Sequence
+from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select, true
+from sqlalchemy import Label, SQLColumnExpression, Subquery, bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -10,7 +11,7 @@ from sitewarden.access.service import authorize_site
 from sitewarden.access.table import Caller, Permission, has_permission
 from sitewarden.alerts.models import Alert, AlertReadReceipt, AlertState, Severity
 from sitewarden.alerts.schemas import AlertAction, AlertListQuery, AlertPayload, AlertResponse
-from sitewarden.database import RowValues, fetch_row, fetch_rows, match_any
+from sitewarden.database import RowValues, fetch_row, fetch_rows, inline_integer, match_any
 from sitewarden.errors import NotFoundError
 from sitewarden.pagination import ROW_LIMIT, AnySelect, Keyset, Page
 from sitewarden.sites.models import Site, SiteAssignment
@@ -32,9 +33,16 @@ Resolver = aliased(User)
 
 IS_CALLER_ASSIGNMENT = SiteAssignment.user_id == bindparam("user_id")
 IS_ASSIGNED_ALERT = IS_CALLER_ASSIGNMENT & (SiteAssignment.site_id == Alert.site_id)
-IS_UNREAD = (Alert.created_at > SiteAssignment.alerts_read_until) & ~exists().where(
+HAS_READ_RECEIPT = exists().where(
     AlertReadReceipt.user_id == bindparam("user_id"), AlertReadReceipt.alert_id == Alert.id
 )
+
+
+def _match_unread(read_until: SQLColumnExpression[datetime]) -> Label[bool]:
+    return ((Alert.created_at > read_until) & ~HAS_READ_RECEIPT).label("is_unread")
+
+
+IS_UNREAD = _match_unread(SiteAssignment.alerts_read_until)
 
 SELECT_PAYLOADS = (
     select(
@@ -48,7 +56,7 @@ SELECT_PAYLOADS = (
     .outerjoin(Acknowledger, Acknowledger.id == Alert.ack_by)
     .outerjoin(Resolver, Resolver.id == Alert.resolved_by)
 )
-SELECT_ASSIGNED_ALERTS = SELECT_PAYLOADS.add_columns(IS_UNREAD.label("is_unread")).join(
+SELECT_ASSIGNED_ALERTS = SELECT_PAYLOADS.add_columns(IS_UNREAD).join(
     SiteAssignment, IS_ASSIGNED_ALERT
 )
 SELECT_ASSIGNED_ALERT = SELECT_ASSIGNED_ALERTS.where(Alert.id == bindparam("alert_id"))
@@ -115,29 +123,38 @@ def _build_page_statement(
     has_site_id: bool,
     has_cursor: bool,
 ) -> AnySelect:
-    """Merges one index-ordered page per assigned site, so that no site's history is sorted."""
-    site_alerts = select(Alert.id, Alert.created_at).where(Alert.site_id == SiteAssignment.site_id)
+    keys = select(Alert.id, Alert.created_at)
     if severity:
-        site_alerts = site_alerts.where(Alert.severity == severity)
+        keys = keys.where(Alert.severity == severity)
     if state:
-        site_alerts = site_alerts.where(Alert.state == state)
+        keys = keys.where(Alert.state == state)
     if unresolved:
-        site_alerts = site_alerts.where(Alert.resolved_at.is_(None))
-    site_alerts = ALERT_KEYSET.paginate_statement(site_alerts, has_cursor=has_cursor)
-    site_page = site_alerts.correlate(SiteAssignment).lateral()
+        keys = keys.where(Alert.resolved_at.is_(None))
+    keys = ALERT_KEYSET.paginate_statement(keys, has_cursor=has_cursor)
 
-    page_ids = (
-        select(site_page.c.id)
-        .join_from(SiteAssignment, site_page, true())
-        .where(IS_CALLER_ASSIGNMENT)
+    sites = select(SiteAssignment.__table__).where(IS_CALLER_ASSIGNMENT)
+    if has_site_id:
+        sites = sites.where(SiteAssignment.site_id == bindparam("site_id"))
+    # A page of n alerts lies within the n sites whose first alert is the newest.
+    page_sites = _merge_site_pages(sites.subquery(), keys.limit(inline_integer(1)))
+    page_keys = _merge_site_pages(page_sites, keys)
+    return (
+        SELECT_PAYLOADS.add_columns(_match_unread(page_keys.c.alerts_read_until))
+        .join(page_keys, page_keys.c.id == Alert.id)
+        .order_by(page_keys.c.created_at.desc(), page_keys.c.id.desc())
+    )
+
+
+def _merge_site_pages(sites: Subquery, keys: AnySelect) -> Subquery:
+    """Merges one index-ordered page of `keys` per site, so that no site's history is sorted."""
+    site_page = keys.where(Alert.site_id == sites.c.site_id).correlate(sites).lateral()
+    return (
+        select(sites.c.site_id, sites.c.alerts_read_until, site_page)
+        .join_from(sites, site_page, true())
         .order_by(site_page.c.created_at.desc(), site_page.c.id.desc())
         .limit(ROW_LIMIT)
-        .correlate(None)
+        .subquery()
     )
-    if has_site_id:
-        page_ids = page_ids.where(SiteAssignment.site_id == bindparam("site_id"))
-    page = SELECT_ASSIGNED_ALERTS.where(Alert.id.in_(page_ids))
-    return ALERT_KEYSET.paginate_statement(page, has_cursor=False)
 
 
 def _build_alert(row: RowValues, caller: Caller) -> AlertResponse:

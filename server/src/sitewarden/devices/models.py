@@ -3,22 +3,18 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     CheckConstraint,
     Computed,
     ForeignKey,
     Identity,
     Index,
-    Text,
-    literal_column,
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sitewarden.clock import get_current_time
 from sitewarden.database import Base, Record
+from sitewarden.search import build_search_index
 from sitewarden.users.models import User
-
-SEARCH_NGRAMS = literal_column("list_ngrams(search_text, 1)", ARRAY(Text))
 
 
 class DeviceStatus(StrEnum):
@@ -50,13 +46,7 @@ class Device(Record):
         Index(None, "status", "asset_tag_key", postgresql_include=["search_text"]),
         Index(None, "holder_id", "asset_tag_key"),
         Index(None, "last_holder_id", postgresql_include=["status", "asset_tag_key"]),
-        Index(
-            "ix_devices_search_ngrams",
-            SEARCH_NGRAMS,
-            postgresql_using="gin",
-            # Every search scans the pending list, whose default size is 4,096 kB.
-            postgresql_with={"gin_pending_list_limit": 128},
-        ),
+        build_search_index("ix_devices_search_ngrams"),
     )
 
     asset_tag: Mapped[str]

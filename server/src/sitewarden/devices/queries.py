@@ -25,9 +25,9 @@ from sitewarden.devices.schemas import (
     EquipmentPage,
     EquipmentQuery,
 )
-from sitewarden.devices.search import select_matching_keys
 from sitewarden.devices.subqueries import select_user_field
 from sitewarden.pagination import AnySelect, Keyset, Page, PageQuery
+from sitewarden.search import select_matches
 from sitewarden.sites.models import SiteAssignment
 
 DEVICE_KEYSET = Keyset(Device.asset_tag_key)
@@ -140,10 +140,11 @@ async def _fetch_devices(
 def _build_page_statement(filter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
     """Finds the page's keys in the indexes, then reads only those devices."""
     conditions = [FILTER_CONDITIONS[name] for name in FILTER_CONDITIONS if name in filter_names]
-    candidates = DEVICE_KEYSET.paginate_statement(
+    page_keys = DEVICE_KEYSET.paginate_statement(
         select(Device.asset_tag_key).where(*conditions).correlate(None), has_cursor=has_cursor
     )
-    page_keys = select_matching_keys(candidates) if "search" in filter_names else candidates
+    if "search" in filter_names:
+        page_keys = select(select_matches(page_keys, Device.search_text).c.asset_tag_key)
     return (
         select(*DEVICE_COLUMNS)
         .where(match_selected(Device.asset_tag_key, page_keys))

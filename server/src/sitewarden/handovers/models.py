@@ -33,6 +33,16 @@ class HandoverRequest(Record):
         Index(None, "state", "created_at", "id"),
         Index(None, "from_user_id", "created_at", "id"),
         Index(None, "to_user_id", "created_at", "id"),
+        *(
+            Index(
+                f"ix_handover_requests_pending_{column_name}",
+                column_name,
+                "created_at",
+                "id",
+                postgresql_where="decided_at IS NULL",
+            )
+            for column_name in ("from_user_id", "to_user_id")
+        ),
     )
 
     device_id: Mapped[UUID] = mapped_column(ForeignKey(Device.id), index=True)
@@ -45,5 +55,5 @@ class HandoverRequest(Record):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
-# Has no parameter, so that a prepared statement can use ix_handover_requests_pending.
+# Has no parameter, so that a prepared statement can use the partial indexes.
 IS_PENDING = HandoverRequest.decided_at.is_(None)

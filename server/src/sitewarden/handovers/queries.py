@@ -18,7 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from sitewarden.access.table import Caller, Permission
-from sitewarden.database import RowValues, fetch_row, fetch_rows, match_any
+from sitewarden.database import RowValues, fetch_row, fetch_rows, match_any, match_selected
 from sitewarden.devices.models import Device
 from sitewarden.devices.readers import (
     build_caller_parameters,
@@ -90,7 +90,7 @@ SELECT_HANDOVER = SELECT_HANDOVERS.where(
 )
 SELECT_PENDING_COUNT = select(func.count()).where(IS_PENDING)
 SELECT_READABLE_PENDING_COUNT = SELECT_PENDING_COUNT.where(
-    or_(*(party.in_(select(READABLE_PARTIES)) for party in PARTY_COLUMNS))
+    or_(*(match_selected(party, select(READABLE_PARTIES)) for party in PARTY_COLUMNS))
 )
 
 
@@ -154,7 +154,9 @@ def _build_page_statement(
     keys = select(HandoverRequest.id, HandoverRequest.created_at)
     if direction:
         keys = keys.where(DIRECTION_CONDITIONS[direction])
-    if state:
+    if state == HandoverState.PENDING:
+        keys = keys.where(IS_PENDING)
+    elif state:
         keys = keys.where(HandoverRequest.state == state)
     if decided:
         keys = keys.where(~IS_PENDING)

@@ -4,6 +4,7 @@ from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sitewarden.database import Record
+from sitewarden.search import build_search_index
 from sitewarden.sites.models import Site
 
 
@@ -19,6 +20,7 @@ class User(Record):
         # Deferred, so that one batch can exchange two users' addresses.
         UniqueConstraint("email", deferrable=True, initially="DEFERRED"),
         Index(None, "display_name", "id", postgresql_include=["active", "search_text"]),
+        build_search_index("ix_users_search_ngrams"),
     )
 
     external_id: Mapped[str] = mapped_column(unique=True)

@@ -1,11 +1,12 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Label, func, select
+from sqlalchemy import Label, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sitewarden.database import SEARCH_TERM, RowValues, match_selected
+from sitewarden.database import RowValues, match_selected
 from sitewarden.pagination import AnySelect, Keyset, Page
+from sitewarden.search import select_matches
 from sitewarden.users.models import User
 from sitewarden.users.schemas import UserListQuery, UserSummary
 
@@ -32,7 +33,7 @@ def build_user_summary(row: RowValues, prefix: str = "") -> UserSummary:
 
 
 async def list_active_users(session: AsyncSession, query: UserListQuery) -> Page[UserSummary]:
-    statement = _build_page_statement(has_cursor=bool(query.cursor))
+    statement = _build_page_statement(has_search=bool(query.search), has_cursor=bool(query.cursor))
     return await USER_KEYSET.fetch_page(
         session,
         statement,
@@ -43,9 +44,13 @@ async def list_active_users(session: AsyncSession, query: UserListQuery) -> Page
 
 
 @cache
-def _build_page_statement(*, has_cursor: bool) -> AnySelect:
+def _build_page_statement(*, has_search: bool, has_cursor: bool) -> AnySelect:
     """Finds the page's ids in the index, then reads only those users."""
-    matches = select(User.id).where(User.active, func.strpos(User.search_text, SEARCH_TERM) > 0)
-    page_ids = USER_KEYSET.paginate_statement(matches.correlate(None), has_cursor=has_cursor)
-    page = select(*list_summary_columns(User)).where(match_selected(User.id, page_ids))
+    keys = USER_KEYSET.paginate_statement(
+        select(User.display_name, User.id).where(User.active), has_cursor=has_cursor
+    )
+    page_keys = select_matches(keys, User.search_text) if has_search else keys.subquery()
+    page = select(*list_summary_columns(User)).where(
+        match_selected(User.id, select(page_keys.c.id))
+    )
     return page.order_by(User.display_name, User.id)
