@@ -32,7 +32,7 @@ PRESENCE_TIMES = union_all(
         LocationPing.site_id == bindparam("site_id"),
         LocationPing.at >= bindparam("min_position_time"),
     ),
-).subquery()
+).cte()
 SELECT_PEOPLE = (
     select(
         *list_summary_columns(User),
@@ -41,6 +41,7 @@ SELECT_PEOPLE = (
         func.max(PRESENCE_TIMES.c.located_at).label("located_at"),
     )
     .join_from(User, PRESENCE_TIMES, PRESENCE_TIMES.c.user_id == User.id)
+    .where(match_selected(User.id, select(PRESENCE_TIMES.c.user_id).correlate(None)))
     .group_by(User.id)
     .order_by(User.display_name, User.id)
 )

@@ -6,12 +6,16 @@ from sqlalchemy.orm import aliased
 from sitewarden.timesheets.models import TimesheetEntry
 
 REGULAR_HOURS_PER_DAY = 8
-ROUNDING_MINUTES = 15
+# SQLAlchemy casts an integer divisor to NUMERIC, which PostgreSQL converts back for every row.
+ROUNDING_MINUTES = 15.0
+SECONDS_PER_MINUTE = 60.0
 
 
 def _build_hours(entry: type[TimesheetEntry]) -> ColumnElement[float]:
     elapsed_seconds = func.date_part("epoch", entry.clock_out - entry.clock_in, type_=Float)
-    worked_minutes = func.floor(elapsed_seconds / 60, type_=Float) - entry.break_minutes
+    worked_minutes = (
+        func.floor(elapsed_seconds / SECONDS_PER_MINUTE, type_=Float) - entry.break_minutes
+    )
     # A whole number of minutes is never halfway between two multiples of 15, so no tie occurs.
     step_count = func.round(worked_minutes / ROUNDING_MINUTES, type_=Float)
     return step_count * (ROUNDING_MINUTES / 60)

@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.access.service import authorize_site
 from sitewarden.access.table import (
-    ACCESS_TABLE,
     Caller,
     Permission,
     assert_permission,
+    has_permission,
     list_role_permissions,
 )
 from sitewarden.database import RowValues, fetch_rows
@@ -43,17 +43,17 @@ SELECT_ENTRIES = (
         TimesheetEntry.break_minutes,
         HOURS.label("hours"),
         OVERTIME_HOURS.label("overtime_hours"),
-        Site.name.label("site_name"),
-        Site.timezone.label("site_timezone"),
     )
-    .join(TimesheetEntry.site)
     .where(IS_IN_DATE_RANGE)
     .order_by(TimesheetEntry.date.desc(), TimesheetEntry.clock_in.desc(), TimesheetEntry.id)
 )
 SELECT_ASSIGNED_SITE_IDS = select(SiteAssignment.site_id).where(
     SiteAssignment.user_id == bindparam("caller_id")
 )
-# Not joined to SELECT_ENTRIES, where PostgreSQL would scan every user for a crew's week.
+# Joined to SELECT_ENTRIES, these would make PostgreSQL scan every site or user.
+SELECT_SITES = select(Site.id, Site.name, Site.timezone, Site.features).where(
+    Site.id == any_(bindparam("site_ids", type_=ARRAY(Uuid)))
+)
 SELECT_USERS = (
     select(*list_summary_columns(User))
     .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
@@ -78,15 +78,22 @@ async def get_timesheet(
     if query.site_id:
         await authorize_site(session, caller, query.site_id, permission)
     else:
-        # This checks the role; the statement omits the sites that lack the feature.
+        # This checks the role; entries of sites that lack the feature are omitted below.
         assert_permission(caller.role, permission, list(Feature))
 
     statement = _build_statement(permission, has_user=bool(user_id), has_site=bool(query.site_id))
     parameters = query.model_dump() | {"user_id": user_id, "caller_id": caller.id}
     rows = await fetch_rows(session, statement, parameters)
+    site_ids = list({row["site_id"] for row in rows})
+    sites = {
+        site["id"]: site
+        for site in await fetch_rows(session, SELECT_SITES, {"site_ids": site_ids})
+        if has_permission(caller.role, permission, site["features"])
+    }
+    rows = [row for row in rows if row["site_id"] in sites]
     user_ids = list({row["user_id"] for row in rows})
     user_rows = await fetch_rows(session, SELECT_USERS, {"user_ids": user_ids})
-    return _build_timesheet(rows, {row["id"]: build_user_summary(row) for row in user_rows})
+    return _build_timesheet(rows, sites, {row["id"]: build_user_summary(row) for row in user_rows})
 
 
 def sum_hours(rows: Sequence[RowValues]) -> HourSums:
@@ -99,7 +106,7 @@ def sum_hours(rows: Sequence[RowValues]) -> HourSums:
 
 @cache
 def _build_statement(permission: Permission, *, has_user: bool, has_site: bool) -> Executable:
-    statement = SELECT_ENTRIES.where(Site.features.contains([ACCESS_TABLE[permission].feature]))
+    statement = SELECT_ENTRIES
     # A user's own hours stay readable after they leave a site; other people's do not.
     if permission == Permission.READ_CREW_TIMESHEETS:
         statement = statement.where(TimesheetEntry.site_id.in_(SELECT_ASSIGNED_SITE_IDS))
@@ -111,7 +118,7 @@ def _build_statement(permission: Permission, *, has_user: bool, has_site: bool) 
 
 
 def _build_timesheet(
-    rows: Sequence[RowValues], users: Mapping[UUID, UserSummary]
+    rows: Sequence[RowValues], sites: Mapping[UUID, RowValues], users: Mapping[UUID, UserSummary]
 ) -> TimesheetResponse:
     rows_by_user_id = defaultdict(list)
     rows_by_date = defaultdict(list)
@@ -122,7 +129,10 @@ def _build_timesheet(
     return TimesheetResponse(
         items=[
             TimesheetEntryResponse.from_row(
-                row, user_display_name=users[row["user_id"]].display_name
+                row,
+                user_display_name=users[row["user_id"]].display_name,
+                site_name=sites[row["site_id"]]["name"],
+                site_timezone=sites[row["site_id"]]["timezone"],
             )
             for row in rows
         ],
