@@ -16,11 +16,12 @@ async def get_settings(request: Request) -> Settings:
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     if request.method == "GET":
-        session_context = request.app.state.read_session_factory()
+        async with request.app.state.read_session_factory() as session:
+            yield session
     else:
-        session_context = request.app.state.session_factory.begin()
-    async with session_context as session:
-        yield session
+        async with request.app.state.session_factory() as session:
+            yield session
+            await session.commit()
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

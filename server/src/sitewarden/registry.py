@@ -27,10 +27,12 @@ from sitewarden.updates.router import router as updates_router
 from sitewarden.users.events import USER_EVENT_SOURCE
 from sitewarden.users.router import router as users_router
 
+# A request is matched against them in order, so the most requested ones come first.
 ROUTERS = [
+    sites_router,
     alerts_router,
-    auth_router,
     devices_router,
+    auth_router,
     handovers_router,
     documents_router,
     diary_router,
@@ -41,7 +43,6 @@ ROUTERS = [
     presence_router,
     profile_router,
     sensors_router,
-    sites_router,
     statistics_router,
     timesheets_router,
     updates_router,

@@ -2,12 +2,16 @@ import hashlib
 import secrets
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.api_keys.models import ApiKey, ApiKeyScope
 from sitewarden.clock import get_current_time
 from sitewarden.errors import InvalidTokenError
+
+SELECT_KEY_SCOPE = select(ApiKey.scope).where(
+    ApiKey.key_hash == bindparam("key_hash"), ApiKey.revoked_at.is_(None)
+)
 
 
 async def create_api_key(session: AsyncSession, name: str, scope: ApiKeyScope) -> str:
@@ -19,9 +23,7 @@ async def create_api_key(session: AsyncSession, name: str, scope: ApiKeyScope) -
 
 
 async def authenticate_api_key(session: AsyncSession, key: str) -> ApiKeyScope:
-    scope = await session.scalar(
-        select(ApiKey.scope).where(ApiKey.key_hash == _hash_key(key), ApiKey.revoked_at.is_(None))
-    )
+    scope = await session.scalar(SELECT_KEY_SCOPE, {"key_hash": _hash_key(key)})
     if scope is None:
         raise InvalidTokenError("The API key is unknown or revoked.")
     return scope

@@ -9,13 +9,15 @@ from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sitewarden.database import fetch_rows
 from sitewarden.schemas import RowModel
 
 CHANNEL = "sitewarden_events"
 # A notification holds at most 8,000 bytes, and an id takes 39.
 MAX_IDS_PER_NOTIFICATION = 200
 
-SEND_NOTIFICATION = select(func.pg_notify(CHANNEL, bindparam("payload")))
+NOTIFY = func.pg_notify(CHANNEL, bindparam("notification"))
+SELECT_NOTIFY = select(NOTIFY)
 
 
 class EventName(StrEnum):
@@ -54,5 +56,8 @@ async def publish_events(
     """Publishes one event per id. Each worker loads the payloads from the name's `EventSource`."""
     for start_index in range(0, len(record_ids), MAX_IDS_PER_NOTIFICATION):
         chunk = record_ids[start_index : start_index + MAX_IDS_PER_NOTIFICATION]
-        notification = Notification(name=name, record_ids=chunk)
-        await session.execute(SEND_NOTIFICATION, {"payload": notification.model_dump_json()})
+        await fetch_rows(session, SELECT_NOTIFY, build_notify_parameters(name, chunk))
+
+
+def build_notify_parameters(name: EventName, record_ids: Sequence[UUID]) -> dict[str, str]:
+    return {"notification": Notification(name=name, record_ids=record_ids).model_dump_json()}

@@ -1,8 +1,7 @@
-from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.database import RowValues, fetch_rows
@@ -12,27 +11,26 @@ from sitewarden.sensors.models import Sensor
 from sitewarden.sensors.schemas import LatestReading, SensorSeries
 
 SELECT_ACTIVE_SENSORS = (
-    select(Sensor.__table__)
-    .where(Sensor.site_id == any_(bindparam("site_ids", type_=ARRAY(Uuid))), Sensor.active)
+    select(
+        Sensor.id,
+        Sensor.site_id,
+        Sensor.name,
+        Sensor.metric,
+        Sensor.warning_threshold,
+        Sensor.critical_threshold,
+        Sensor.latest_value,
+        Sensor.latest_at,
+    )
+    .where(Sensor.active)
     .order_by(Sensor.metric, Sensor.name, Sensor.id)
 )
-
-
-async def load_active_sensors(
-    session: AsyncSession, site_ids: list[UUID]
-) -> defaultdict[UUID, list[RowValues]]:
-    """Maps each site id to the rows of its active sensors."""
-    rows = await fetch_rows(session, SELECT_ACTIVE_SENSORS, {"site_ids": site_ids})
-    sensors_by_site_id: defaultdict[UUID, list[RowValues]] = defaultdict(list)
-    for sensor in rows:
-        sensors_by_site_id[sensor["site_id"]].append(sensor)
-    return sensors_by_site_id
+SELECT_SITE_SENSORS = SELECT_ACTIVE_SENSORS.where(Sensor.site_id == bindparam("site_id"))
 
 
 async def list_sensor_series(
     session: AsyncSession, site_id: UUID, period: timedelta
 ) -> list[SensorSeries]:
-    sensors = (await load_active_sensors(session, [site_id]))[site_id]
+    sensors = await fetch_rows(session, SELECT_SITE_SENSORS, {"site_id": site_id})
     series = await load_peak_series(session, [sensor["id"] for sensor in sensors], period)
     return [
         SensorSeries.from_row(

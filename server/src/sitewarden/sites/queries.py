@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true
@@ -9,7 +8,8 @@ from sitewarden.access.table import Caller, Permission, has_permission, list_usa
 from sitewarden.alerts.models import Alert, Severity
 from sitewarden.alerts.schemas import AlertSummary
 from sitewarden.database import RowValues, fetch_row, fetch_rows
-from sitewarden.sensors.queries import build_latest_reading, load_active_sensors
+from sitewarden.sensors.models import Sensor
+from sitewarden.sensors.queries import SELECT_ACTIVE_SENSORS, build_latest_reading
 from sitewarden.sites.models import Site, SiteAssignment
 from sitewarden.sites.schemas import SiteResponse, SiteStatus
 
@@ -34,11 +34,19 @@ MOST_SEVERE_ALERT = (
     .limit(1)
     .lateral()
 )
+SENSORS = SELECT_ACTIVE_SENSORS.where(Sensor.site_id == Site.id).correlate(Site).subquery()
+# One array per sensor column, which saves a second statement.
+SENSOR_ARRAYS = select(
+    *(func.array_agg(column).label(f"sensor_{column.name}") for column in SENSORS.c)
+).lateral()
+SENSOR_COLUMN_NAMES = SENSORS.c.keys()
+SENSOR_ARRAY_NAMES = SENSOR_ARRAYS.c.keys()
 SELECT_SITES = (
-    select(Site.__table__, ALERT_COUNTS, MOST_SEVERE_ALERT)
+    select(Site.__table__, ALERT_COUNTS, MOST_SEVERE_ALERT, SENSOR_ARRAYS)
     .select_from(Site)
     .join(SiteAssignment)
     .join(ALERT_COUNTS, true())
+    .join(SENSOR_ARRAYS, true())
     .outerjoin(MOST_SEVERE_ALERT, true())
     .where(SiteAssignment.user_id == bindparam("user_id"))
     .order_by(Site.name, Site.id)
@@ -48,21 +56,19 @@ SELECT_SITE = SELECT_SITES.where(Site.id == bindparam("site_id"))
 
 async def list_sites(session: AsyncSession, caller: Caller) -> list[SiteResponse]:
     rows = await fetch_rows(session, SELECT_SITES, {"user_id": caller.id})
-    sensors_by_site_id = await load_active_sensors(session, [row["id"] for row in rows])
-    return [_build_site(row, sensors_by_site_id[row["id"]], caller) for row in rows]
+    return [_build_site(row, caller) for row in rows]
 
 
 async def get_site(session: AsyncSession, caller: Caller, site_id: UUID) -> SiteResponse:
     row = await fetch_row(session, SELECT_SITE, {"user_id": caller.id, "site_id": site_id})
     if row is None:
         raise SiteNotFoundError(site_id)
-    sensors_by_site_id = await load_active_sensors(session, [site_id])
-    return _build_site(row, sensors_by_site_id[site_id], caller)
+    return _build_site(row, caller)
 
 
-def _build_site(row: RowValues, sensors: Sequence[RowValues], caller: Caller) -> SiteResponse:
-    if not has_permission(caller.role, Permission.READ_LATEST_READINGS, row["features"]):
-        sensors = []
+def _build_site(row: RowValues, caller: Caller) -> SiteResponse:
+    can_read_sensors = has_permission(caller.role, Permission.READ_LATEST_READINGS, row["features"])
+    sensors = _list_sensors(row) if can_read_sensors else []
     return SiteResponse(
         id=row["id"],
         name=row["name"],
@@ -78,6 +84,13 @@ def _build_site(row: RowValues, sensors: Sequence[RowValues], caller: Caller) ->
         most_severe_alert=_build_alert_summary(row) if row["alert_id"] else None,
         latest_readings=[build_latest_reading(sensor) for sensor in sensors if sensor["latest_at"]],
     )
+
+
+def _list_sensors(row: RowValues) -> list[RowValues]:
+    arrays = [row[name] or [] for name in SENSOR_ARRAY_NAMES]
+    return [
+        dict(zip(SENSOR_COLUMN_NAMES, values, strict=True)) for values in zip(*arrays, strict=True)
+    ]
 
 
 def _get_status(row: RowValues) -> SiteStatus:
