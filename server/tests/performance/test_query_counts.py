@@ -126,7 +126,7 @@ EXPECTED_QUERY_COUNTS = {
     "Upsert timesheet": 9,
     "Delete timesheet": 3,
     "Create alert": 6,
-    "Ingest reading": 5,
+    "Ingest reading": 4,
 }
 
 

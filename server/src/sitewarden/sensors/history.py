@@ -1,4 +1,4 @@
-"""Stores readings with their time buckets.
+"""Stores readings with their time buckets, and copies the newest one to its sensor.
 
 Charts and forecasts read only the buckets, so their cost depends neither on the length of the
 history nor on how often a sensor reports.
@@ -25,13 +25,16 @@ from sqlalchemy import (
     delete,
     func,
     select,
+    tuple_,
+    update,
     values,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
+from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
-from sitewarden.sensors.models import ReadingBucket, SensorReading
+from sitewarden.sensors.metrics import STALE_READING_AGE
+from sitewarden.sensors.models import ReadingBucket, Sensor, SensorReading
 from sitewarden.sensors.schemas import SeriesPoint
 
 
@@ -40,6 +43,11 @@ class Reading:
     sensor_id: UUID
     at: datetime
     value: float
+
+
+@dataclass(slots=True)
+class StoredReading(Reading):
+    is_latest: bool
 
 
 MAX_SERIES_LENGTH = 288
@@ -97,7 +105,28 @@ UPSERT_BUCKETS = INSERT_BUCKETS.on_conflict_do_update(
         ),
     },
 )
-STORE_READINGS = select(NEW_READINGS).add_cte(UPSERT_BUCKETS.cte()).order_by(NEW_READINGS.c.at)
+NEWEST_READINGS = (
+    select(NEW_READINGS)
+    .ext(distinct_on(NEW_READINGS.c.sensor_id))
+    .order_by(NEW_READINGS.c.sensor_id, NEW_READINGS.c.at.desc())
+    .subquery()
+)
+UPDATE_SENSORS = (
+    update(Sensor)
+    .where(Sensor.id == NEWEST_READINGS.c.sensor_id)
+    .where(Sensor.latest_at.is_(None) | (Sensor.latest_at < NEWEST_READINGS.c.at))
+    .values(
+        latest_at=NEWEST_READINGS.c.at,
+        latest_value=NEWEST_READINGS.c.value,
+        is_outage_reported=Sensor.is_outage_reported
+        & (NEWEST_READINGS.c.at < NOW - STALE_READING_AGE),
+    )
+    .returning(Sensor.id, Sensor.latest_at)
+)
+IS_LATEST = tuple_(NEW_READINGS.c.sensor_id, NEW_READINGS.c.at).in_(select(UPDATE_SENSORS.cte()))
+STORE_READINGS = (
+    select(NEW_READINGS, IS_LATEST).add_cte(UPSERT_BUCKETS.cte()).order_by(NEW_READINGS.c.at)
+)
 
 SELECT_PEAKS = (
     select(
@@ -114,10 +143,10 @@ SELECT_PEAKS = (
 )
 
 
-async def store_readings(session: AsyncSession, readings: Sequence[Reading]) -> list[Reading]:
+async def store_readings(session: AsyncSession, readings: Sequence[Reading]) -> list[StoredReading]:
     """Returns the `readings` whose sensor and time were not stored before, oldest first."""
     parameters = {"readings_json": to_json(readings).decode(), "now": get_current_time()}
-    return [Reading(*row) for row in await session.execute(STORE_READINGS, parameters)]
+    return [StoredReading(*row) for row in await session.execute(STORE_READINGS, parameters)]
 
 
 async def load_peak_series(

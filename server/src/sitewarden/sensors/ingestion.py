@@ -2,9 +2,8 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
-from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, select, true, update
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
@@ -12,9 +11,9 @@ from sitewarden.database import RowValues, fetch_rows
 from sitewarden.realtime.events import EventName, publish_events
 from sitewarden.schemas import flush_to_zero
 from sitewarden.sensors.alarms import raise_threshold_alerts
-from sitewarden.sensors.history import SENSOR_IDS, Reading, store_readings
-from sitewarden.sensors.metrics import METRICS, STALE_READING_AGE
-from sitewarden.sensors.models import Sensor, SensorReading
+from sitewarden.sensors.history import Reading, store_readings
+from sitewarden.sensors.metrics import METRICS
+from sitewarden.sensors.models import Sensor
 from sitewarden.sensors.schemas import (
     IngestionResponse,
     ReadingItem,
@@ -30,31 +29,6 @@ LOCK_SENSORS = (
     .where(Sensor.external_id == any_(bindparam("external_ids", type_=ARRAY(Text))))
     .order_by(Sensor.id)
     .with_for_update(key_share=True)
-)
-
-NEWEST_READING = (
-    select(SensorReading.__table__)
-    .where(SensorReading.sensor_id == Sensor.id)
-    .order_by(SensorReading.at.desc())
-    .limit(1)
-    .lateral()
-)
-NEWEST_READINGS = (
-    select(NEWEST_READING)
-    .join_from(Sensor, NEWEST_READING, true())
-    .where(Sensor.id == any_(SENSOR_IDS))
-    .subquery()
-)
-UPDATE_LATEST_READINGS = (
-    update(Sensor)
-    .where(Sensor.id == NEWEST_READINGS.c.sensor_id)
-    .values(
-        latest_at=NEWEST_READINGS.c.at,
-        latest_value=NEWEST_READINGS.c.value,
-        is_outage_reported=Sensor.is_outage_reported
-        & (NEWEST_READINGS.c.at < bindparam("stale_before")),
-    )
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -79,7 +53,8 @@ async def ingest_readings(
     new_readings = await store_readings(session, readings)
     sensors_by_id = {sensor["id"]: sensor for sensor in sensors}
     await raise_threshold_alerts(session, sensors_by_id, new_readings)
-    await _update_latest_readings(session, sensors_by_id, new_readings)
+    updated_sensor_ids = [reading.sensor_id for reading in new_readings if reading.is_latest]
+    await publish_events(session, EventName.READING_NEW, updated_sensor_ids)
     return IngestionResponse(accepted_count=len(readings), rejected=rejected)
 
 
@@ -99,18 +74,3 @@ def _validate_item(
         return RejectionCode.FUTURE_TIME
     # PostgreSQL rejects an offset of 16 hours or more.
     return Reading(sensor["id"], item.at.astimezone(UTC), flush_to_zero(item.value))
-
-
-async def _update_latest_readings(
-    session: AsyncSession, sensors: Mapping[UUID, RowValues], new_readings: Sequence[Reading]
-) -> None:
-    """`new_readings` is sorted oldest first."""
-    newest_times = {reading.sensor_id: reading.at for reading in new_readings}
-    sensor_ids = [
-        sensor_id
-        for sensor_id, at in newest_times.items()
-        if sensors[sensor_id]["latest_at"] is None or at > sensors[sensor_id]["latest_at"]
-    ]
-    parameters = {"sensor_ids": sensor_ids, "stale_before": get_current_time() - STALE_READING_AGE}
-    await session.execute(UPDATE_LATEST_READINGS, parameters)
-    await publish_events(session, EventName.READING_NEW, sensor_ids)
