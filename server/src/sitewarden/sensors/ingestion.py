@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
@@ -23,12 +23,14 @@ from sitewarden.sensors.schemas import (
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
+# With `= ANY`, PostgreSQL would search the whole array again for each row that it waited for.
+EXTERNAL_ID = func.unnest(bindparam("external_ids", type_=ARRAY(Text))).column_valued()
 # Batches that share a sensor run one after the other; the fixed order prevents deadlocks.
 LOCK_SENSORS = (
     select(Sensor.__table__)
-    .where(Sensor.external_id == any_(bindparam("external_ids", type_=ARRAY(Text))))
+    .where(Sensor.external_id == EXTERNAL_ID)
     .order_by(Sensor.id)
-    .with_for_update(key_share=True)
+    .with_for_update(of=Sensor, key_share=True)
 )
 
 
