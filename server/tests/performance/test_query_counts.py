@@ -131,44 +131,57 @@ EXPECTED_QUERY_COUNTS = {
 
 
 @pytest.fixture
-def count_queries(client):
-    statements = []
+def list_queries(client):
+    """Sends a request and returns the execution context of each of its statements."""
+    contexts = []
 
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
+    def record_context(_connection, _cursor, _statement, _parameters, context, _executemany):
+        contexts.append(context)
 
-    async def count_request_queries(request):
-        statements.clear()
+    async def list_request_queries(request):
+        contexts.clear()
         response = await client.send(request)
         assert response.is_success, f"{request}: {response.text}"
-        return len(statements)
+        return list(contexts)
 
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    yield count_request_queries
-    event.remove(Engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_context)
+    yield list_request_queries
+    event.remove(Engine, "before_cursor_execute", record_context)
 
 
 @pytest.mark.parametrize("size", [FEW_ROWS, MANY_ROWS], ids=["few rows", "many rows"])
-async def test_query_counts_do_not_depend_on_row_count(size, settings, count_queries):
+async def test_query_counts_do_not_depend_on_row_count(size, settings, list_queries):
     generate_company(settings.database_url, size)
 
     query_counts = {}
     for scenario in SCENARIOS:
         [request] = await build_requests(scenario, settings, 1)
-        query_counts[scenario.name] = await count_queries(request)
+        query_counts[scenario.name] = len(await list_queries(request))
 
     assert query_counts == EXPECTED_QUERY_COUNTS
 
 
-async def test_query_counts_do_not_depend_on_batch_size(settings, count_queries):
+async def test_query_counts_do_not_depend_on_batch_size(settings, list_queries):
     generate_company(settings.database_url, MANY_ROWS)
 
     query_counts = {}
     for scenario in filter(lambda scenario: scenario.body, INTEGRATION_WRITES):
         requests = await build_requests(scenario, settings, MANY_ROWS.site_count)
-        query_counts[scenario.name] = await count_queries(merge_batches(requests))
+        query_counts[scenario.name] = len(await list_queries(merge_batches(requests)))
 
     assert query_counts == {name: EXPECTED_QUERY_COUNTS[name] for name in query_counts}
+
+
+async def test_every_statement_is_compiled_only_once(settings, list_queries):
+    generate_company(settings.database_url, FEW_ROWS)
+
+    queries = []
+    for scenario in SCENARIOS:
+        [request] = await build_requests(scenario, settings, 1)
+        queries += await list_queries(request)
+
+    uncached_statements = [query.statement for query in queries if not query.compiled.cache_key]
+    assert [statement for statement in uncached_statements if "SAVEPOINT" not in statement] == []
 
 
 def test_every_endpoint_has_a_scenario(app):

@@ -14,7 +14,6 @@ from sqlalchemy import (
     ARRAY,
     JSON,
     DateTime,
-    Interval,
     Text,
     Uuid,
     any_,
@@ -24,10 +23,11 @@ from sqlalchemy import (
     column,
     delete,
     func,
+    literal,
     select,
     tuple_,
+    union_all,
     update,
-    values,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on, insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -58,9 +58,14 @@ EPOCH = datetime.fromtimestamp(0, UTC)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 SENSOR_IDS = bindparam("sensor_ids", type_=ARRAY(Uuid))
 
-RESOLUTIONS = values(
-    column("duration", Interval), column("retention", Interval), name="resolutions"
-).data([(FIVE_MINUTES, timedelta(days=1)), (ONE_HOUR, timedelta(days=15))])
+RETENTION_BY_DURATION = {FIVE_MINUTES: timedelta(days=1), ONE_HOUR: timedelta(days=15)}
+# With `values()`, SQLAlchemy would compile the enclosing statement again on every execution.
+RESOLUTIONS = union_all(
+    *(
+        select(literal(duration).label("duration"), literal(retention).label("retention"))
+        for duration, retention in RETENTION_BY_DURATION.items()
+    )
+).subquery()
 
 # One JSON parameter is encoded natively, whereas psycopg encodes arrays element by element.
 RECEIVED_READINGS = (
