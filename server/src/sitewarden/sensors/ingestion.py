@@ -3,7 +3,6 @@
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.clock import get_current_time
@@ -13,25 +12,15 @@ from sitewarden.schemas import flush_to_zero
 from sitewarden.sensors.alarms import raise_threshold_alerts
 from sitewarden.sensors.history import Reading, store_readings
 from sitewarden.sensors.metrics import METRICS
-from sitewarden.sensors.models import Sensor
 from sitewarden.sensors.schemas import (
     IngestionResponse,
     ReadingItem,
     RejectedReading,
     RejectionCode,
 )
+from sitewarden.sensors.service import LOCK_SENSORS
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
-
-# With `= ANY`, PostgreSQL would search the whole array again for each row that it waited for.
-EXTERNAL_ID = func.unnest(bindparam("external_ids", type_=ARRAY(Text))).column_valued()
-# Batches that share a sensor run one after the other; the fixed order prevents deadlocks.
-LOCK_SENSORS = (
-    select(Sensor.__table__)
-    .where(Sensor.external_id == EXTERNAL_ID)
-    .order_by(Sensor.id)
-    .with_for_update(of=Sensor, key_share=True)
-)
 
 
 async def ingest_readings(

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sitewarden.batches import (
@@ -10,7 +10,6 @@ from sitewarden.batches import (
     lock_batch_writes,
     upsert_records,
 )
-from sitewarden.database import match_any
 from sitewarden.realtime.events import EventName, publish_events
 from sitewarden.sensors.metrics import METRICS
 from sitewarden.sensors.models import Sensor
@@ -18,6 +17,16 @@ from sitewarden.sensors.schemas import SensorItem
 from sitewarden.sites.models import Site
 
 THRESHOLD_FIELDS = {"warning_threshold", "critical_threshold"}
+
+# With `= ANY`, PostgreSQL would search the whole array again for each row that it waited for.
+EXTERNAL_ID = func.unnest(bindparam("external_ids", type_=ARRAY(Text))).column_valued()
+# Batches that share a sensor run one after the other; the fixed order prevents deadlocks.
+LOCK_SENSORS = (
+    select(Sensor)
+    .where(Sensor.external_id == EXTERNAL_ID)
+    .order_by(Sensor.id)
+    .with_for_update(of=Sensor, key_share=True)
+)
 
 
 async def upsert_sensors(session: AsyncSession, items: Sequence[SensorItem]) -> UpsertResult:
@@ -50,15 +59,9 @@ async def upsert_sensors(session: AsyncSession, items: Sequence[SensorItem]) -> 
 
 
 async def _lock_sensors(session: AsyncSession, external_ids: Sequence[str]) -> dict[str, Sensor]:
-    """Locks in id order, as reading ingestion does, so that the two cannot deadlock."""
     await lock_batch_writes(session, Sensor)
-    statement = (
-        select(Sensor)
-        .where(match_any(Sensor.external_id, external_ids))
-        .order_by(Sensor.id)
-        .with_for_update(key_share=True)
-    )
-    return {sensor.external_id: sensor for sensor in await session.scalars(statement)}
+    sensors = await session.scalars(LOCK_SENSORS, {"external_ids": external_ids})
+    return {sensor.external_id: sensor for sensor in sensors}
 
 
 def _fill_thresholds(item: SensorItem, stored_sensor: Sensor | None) -> SensorItem:
