@@ -8,6 +8,8 @@ from enum import StrEnum, auto
 from functools import lru_cache
 from zoneinfo import ZoneInfo
 
+from sitewarden.clock import list_utc_times
+
 
 class DateOrder(StrEnum):
     DMY = auto()
@@ -58,7 +60,7 @@ def parse_timestamp(cell: object, date_order: DateOrder | None, site_zone: ZoneI
     value = _parse_date_and_time(cell, date_order)
     if value.tzinfo is None:
         value = value.replace(tzinfo=site_zone)
-        if value.utcoffset() != value.replace(fold=1).utcoffset():
+        if len(list_utc_times(value)) != 1:
             raise ValueError(
                 f"'{cell}' is skipped or repeated by a clock change in {site_zone}; "
                 f"add its offset, as in {value.isoformat(timespec='minutes')}"
