@@ -15,23 +15,23 @@ from sitewarden.migrations.runner import upgrade_database
 DEV_DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///sitewarden_dev"
 
 
-def prepare_database(database_url: str) -> None:
-    """Creates the database if it is missing, and migrates it."""
+def prepare_database(database_url: str, revision: str = "head") -> None:
+    """Creates the database if it is missing, and migrates it to `revision`."""
     name = make_url(database_url).database or ""
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             connection.execute(statement.format(sql.Identifier(name)))
-    upgrade_database(database_url)
+    upgrade_database(database_url, revision)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yields the URL of an empty, migrated database, and drops it on exit."""
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
+    """Yields the URL of an empty database at `revision`, and drops it on exit."""
     name = f"sitewarden_temporary_{uuid4().hex}"
     url = build_database_url(name)
     try:
-        prepare_database(url)
+        prepare_database(url, revision)
         yield url
     finally:
         drop_database(name)

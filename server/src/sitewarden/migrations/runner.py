@@ -13,8 +13,8 @@ def build_alembic_config(database_url: str | None = None) -> Config:
     return config
 
 
-def upgrade_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+def upgrade_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(database_url), revision)
 
 
 @cache
