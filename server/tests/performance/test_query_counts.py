@@ -1,15 +1,13 @@
 """Runs the benchmark scenarios on two companies and counts each request's SQL statements."""
 
-import json
 import re
 
-import httpx
 import pytest
 from sqlalchemy import Engine, event
 
 from benchmarks.companies import CompanySize, generate_company
 from benchmarks.endpoints import SCENARIOS
-from benchmarks.scenarios.requests import build_requests
+from benchmarks.scenarios.requests import build_requests, merge_batches
 from benchmarks.scenarios.writes import INTEGRATION_WRITES
 
 FEW_ROWS = CompanySize(
@@ -191,14 +189,6 @@ def test_every_endpoint_has_a_scenario(app):
     covered_endpoints = {remove_parameters(scenario.request_line) for scenario in SCENARIOS}
 
     assert covered_endpoints == set(map(remove_parameters, endpoints))
-
-
-def merge_batches(requests):
-    items = [item for request in requests for item in json.loads(request.content)["items"]]
-    headers = {"Authorization": requests[0].headers["Authorization"]}
-    return httpx.Request(
-        requests[0].method, requests[0].url, headers=headers, json={"items": items}
-    )
 
 
 def remove_parameters(request_line):

@@ -1,9 +1,11 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from sqlalchemy import text
 
 from sitewarden.alerts.models import AlertSource, Severity
 from sitewarden.alerts.service import NewAlert, create_alerts
+from sitewarden.realtime.events import EventName, publish_events
 from sitewarden.realtime.listener import APPLICATION_NAME
 from tests.support.factories import create_alert, create_site, create_user
 
@@ -26,6 +28,20 @@ async def test_alert_reaches_sockets_on_both_workers_once(session, site, worker,
 
     for socket in sockets:
         assert len(await socket.collect_payloads("alert:new")) == 1
+
+
+async def test_alert_does_not_wait_for_earlier_events(
+    session_factory, session, site, worker, connect_socket
+):
+    socket = await connect_socket(worker)
+
+    async with session_factory.begin() as blocking_session:
+        # The lock keeps the workers from loading the payload of the first event.
+        await blocking_session.execute(text("LOCK TABLE updates"))
+        await publish_events(session, EventName.UPDATE_NEW, [uuid4()])
+        await raise_alert(session, site, "Gas leak")
+
+        assert (await socket.wait_for_event("alert:new"))["message"] == "Gas leak"
 
 
 async def test_alert_does_not_reach_unassigned_user(session, worker, connect_socket):

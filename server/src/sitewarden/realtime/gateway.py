@@ -1,5 +1,6 @@
 """The Socket.IO server of one worker."""
 
+from collections import defaultdict
 from collections.abc import Mapping
 from typing import Any
 
@@ -64,11 +65,14 @@ class SocketGateway:
                 session, [caller.auth_session_id for caller in recipients.values()]
             )
 
+        socket_ids_by_user_id = defaultdict(list)
         for socket_id, caller in recipients.items():
-            if caller.auth_session_id not in valid_session_ids:
+            if caller.auth_session_id in valid_session_ids:
+                socket_ids_by_user_id[caller.id].append(socket_id)
+            else:
                 await self._server.disconnect(socket_id)
         for payload, audience in deliveries:
-            socket_ids = [key for key, caller in recipients.items() if caller.id in audience]
+            socket_ids = [key for user_id in audience for key in socket_ids_by_user_id[user_id]]
             # An empty `to` would broadcast to every socket.
             if socket_ids:
                 data = self._payload_adapters[notification.name].dump_python(payload, mode="json")

@@ -8,13 +8,14 @@ import psycopg
 import structlog
 
 from sitewarden.database import TIMEOUT_OPTIONS, build_libpq_url
-from sitewarden.realtime.events import CHANNEL, Notification
+from sitewarden.realtime.events import CHANNEL, EventName, Notification
 from sitewarden.realtime.gateway import SocketGateway
 
 logger = structlog.get_logger()
 
 APPLICATION_NAME = "sitewarden-listener"
 RECONNECT_DELAY_SECONDS = 1
+MAX_QUEUED_NOTIFICATIONS = 1000
 
 
 @asynccontextmanager
@@ -31,8 +32,7 @@ async def run_listener(
                     await connection.execute(f"LISTEN {CHANNEL}")
                     gateway.accept_sockets()
                     first_attempt.set()
-                    async for message in connection.notifies():
-                        await gateway.emit_events(Notification.model_validate_json(message.payload))
+                    await _emit_notifications(connection, gateway)
             except Exception:
                 logger.exception("listener_failed")
                 first_attempt.set()
@@ -49,6 +49,24 @@ async def run_listener(
         task.cancel()
         with suppress(asyncio.CancelledError):
             await task
+
+
+async def _emit_notifications(connection: psycopg.AsyncConnection, gateway: SocketGateway) -> None:
+    """Emits alerts at once. Other events, of which a batch causes thousands, go through a queue."""
+    queue: asyncio.Queue[Notification] = asyncio.Queue(MAX_QUEUED_NOTIFICATIONS)
+
+    async def drain_queue() -> None:
+        while True:
+            await gateway.emit_events(await queue.get())
+
+    async with asyncio.TaskGroup() as tasks:
+        tasks.create_task(drain_queue())
+        async for message in connection.notifies():
+            notification = Notification.model_validate_json(message.payload)
+            if notification.name in (EventName.ALERT_NEW, EventName.ALERT_UPDATED):
+                await gateway.emit_events(notification)
+            else:
+                await queue.put(notification)
 
 
 async def _open_connection(database_url: str) -> psycopg.AsyncConnection:
