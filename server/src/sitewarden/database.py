@@ -42,7 +42,8 @@ from sqlalchemy.orm import (
 
 from sitewarden.connection_pool import FairQueuePool
 
-POOL_SIZE = 5
+POOL_SIZE = 10
+READ_POOL_SIZE = 5
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
 # With the system's defaults, a connection waits for hours on a host that vanished.
@@ -93,11 +94,13 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, **engine_options: object) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, pool_size: int = POOL_SIZE, **engine_options: object
+) -> AsyncEngine:
     return create_async_engine(
         build_engine_url(database_url),
         poolclass=FairQueuePool,
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # The most recently used connection is the most likely to have a statement prepared.
@@ -115,7 +118,10 @@ def create_read_engine(database_url: str) -> AsyncEngine:
     engine has its own pool, so writes that wait for a lock cannot delay them.
     """
     return create_database_engine(
-        database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        database_url,
+        pool_size=READ_POOL_SIZE,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
     )
 
 

@@ -9,9 +9,8 @@ from sitewarden import database
 
 @pytest.fixture
 async def engine(settings, monkeypatch, timeout_seconds):
-    monkeypatch.setattr(database, "POOL_SIZE", 1)
     monkeypatch.setattr(database, "POOL_TIMEOUT_SECONDS", timeout_seconds)
-    engine = database.create_database_engine(settings.database_url)
+    engine = database.create_database_engine(settings.database_url, pool_size=1)
     yield engine
     await engine.dispose()
 
