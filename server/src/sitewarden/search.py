@@ -1,13 +1,15 @@
 """Paged substring search over a table's lowercase `search_text` column.
 
 An ordered scan finds a page of a frequent term at once, but reads every row for a rare one. The
-n-gram index does the reverse. PostgreSQL cannot tell which kind a term is, so the statement scans a
-bounded number of rows first, and reads the index only if they do not fill the page.
+n-gram index does the reverse. PostgreSQL cannot tell which kind a term is, so the statement takes
+the first of these that yields the page: a bounded scan, a bounded index lookup, and a full scan.
 """
 
 from sqlalchemy import (
     ARRAY,
+    CTE,
     Index,
+    ScalarSelect,
     Subquery,
     Text,
     bindparam,
@@ -22,6 +24,7 @@ from sitewarden.database import inline_integer
 from sitewarden.pagination import ROW_LIMIT, AnySelect
 
 MAX_SCANNED_ROW_COUNT = 750
+MAX_INDEXED_ROW_COUNT = 10_000
 NGRAM_LENGTH = 3
 
 # The substrings of 1 to NGRAM_LENGTH characters.
@@ -55,19 +58,29 @@ def select_matches(page_keys: AnySelect, search_text: InstrumentedAttribute[str]
     key_names = page_keys.selected_columns.keys()
     is_match = func.strpos(search_text, TERM) > 0
 
-    def select_page(rows: Subquery) -> AnySelect:
+    def select_page(rows: Subquery | CTE) -> AnySelect:
         keys = [rows.c[name] for name in key_names]
         return select(*keys).where(rows.c.is_match).order_by(*keys).limit(ROW_LIMIT)
 
     rows = page_keys.add_columns(is_match.label("is_match"))
     scanned_rows = rows.limit(inline_integer(MAX_SCANNED_ROW_COUNT))
-    # OFFSET 0 keeps the planner from replacing the index lookup with an ordered scan.
     indexed_rows = (
-        rows.where(INDEXED_NGRAMS.bool_op("@>")(TERM_NGRAMS)).order_by(None).limit(None).offset(0)
+        rows.where(INDEXED_NGRAMS.bool_op("@>")(TERM_NGRAMS))
+        .order_by(None)
+        .limit(inline_integer(MAX_INDEXED_ROW_COUNT))
+        .cte("indexed_rows")
     )
+    # The condition applies before the limit, so this scan goes on until it finds a page.
+    matching_rows = scanned_rows.where(is_match).subquery()
     scanned_page = select_page(scanned_rows.subquery()).cte("scanned_page")
-    is_page_full = select(func.count()).select_from(scanned_page).scalar_subquery() == ROW_LIMIT
+    is_page_full = _count_rows(scanned_page) == ROW_LIMIT
+    is_index_exhausted = _count_rows(indexed_rows) < MAX_INDEXED_ROW_COUNT
     return union_all(
         select(scanned_page).where(is_page_full),
-        select_page(indexed_rows.subquery()).where(~is_page_full),
+        select_page(indexed_rows).where(~is_page_full, is_index_exhausted),
+        select_page(matching_rows).where(~is_page_full, ~is_index_exhausted),
     ).subquery()
+
+
+def _count_rows(rows: CTE) -> ScalarSelect[int]:
+    return select(func.count()).select_from(rows).scalar_subquery()

@@ -1,7 +1,8 @@
 import pytest
+from sqlalchemy import insert
 
-from sitewarden.devices.models import DeviceStatus
-from sitewarden.search import MAX_SCANNED_ROW_COUNT
+from sitewarden.devices.models import Device, DeviceStatus
+from sitewarden.search import MAX_INDEXED_ROW_COUNT, MAX_SCANNED_ROW_COUNT
 from tests.support.devices import build_device, create_device
 from tests.support.responses import collect_pages, list_field
 
@@ -54,6 +55,23 @@ async def test_search_pages_through_every_match(session, list_asset_tags, match_
     await session.commit()
 
     assert await list_asset_tags(search="laser", limit=100) == expected_tags
+
+
+async def test_search_finds_the_first_of_more_matches_than_the_index_limit(
+    client, session, storekeeper_headers
+):
+    other_tags = [f"A{index}" for index in range(MAX_SCANNED_ROW_COUNT)]
+    matching_tags = [f"T{index:05}" for index in range(MAX_INDEXED_ROW_COUNT + 1)]
+    rows = [
+        {"asset_tag": tag, "type": "Saw", "name": "Saw"}
+        for tag in reversed(other_tags + matching_tags)
+    ]
+    await session.execute(insert(Device).returning(Device.id), rows)
+    await session.commit()
+
+    response = await client.get("/devices?search=t&limit=2", headers=storekeeper_headers)
+
+    assert list_field(response, "assetTag") == matching_tags[:2]
 
 
 async def test_search_combines_with_status(session, list_asset_tags):
