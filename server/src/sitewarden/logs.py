@@ -12,6 +12,7 @@ from structlog.typing import Processor
 logger = structlog.get_logger()
 
 
+# Cached loggers keep this list, so every call of `configure_logging` must pass the same one.
 PROCESSORS: list[Processor] = [
     structlog.contextvars.merge_contextvars,
     structlog.processors.add_log_level,

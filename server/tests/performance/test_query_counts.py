@@ -73,6 +73,7 @@ EXPECTED_QUERY_COUNTS = {
     "Device by asset tag": 2,
     "Device search, common": 2,
     "Device search, model": 2,
+    "Device search, tag prefix": 2,
     "Device search, rare": 2,
     "Device search, two letters": 2,
     "Device search, absent": 2,
@@ -170,7 +171,7 @@ async def test_query_counts_do_not_depend_on_batch_size(settings, list_queries):
     assert query_counts == {name: EXPECTED_QUERY_COUNTS[name] for name in query_counts}
 
 
-async def test_every_statement_is_compiled_only_once(settings, list_queries):
+async def test_every_statement_is_cacheable(settings, list_queries):
     generate_company(settings.database_url, FEW_ROWS)
 
     queries = []

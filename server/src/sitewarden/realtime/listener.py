@@ -52,7 +52,7 @@ async def run_listener(
 
 
 async def _emit_notifications(connection: psycopg.AsyncConnection, gateway: SocketGateway) -> None:
-    """Emits alerts at once. Other events, of which a batch causes thousands, go through a queue."""
+    """Queues all events but alerts, which wait for a batch's events only if the queue is full."""
     queue: asyncio.Queue[Notification] = asyncio.Queue(MAX_QUEUED_NOTIFICATIONS)
 
     async def drain_queue() -> None:

@@ -35,7 +35,7 @@ MOST_SEVERE_ALERT = (
     .lateral()
 )
 SENSORS = SELECT_ACTIVE_SENSORS.where(Sensor.site_id == Site.id).correlate(Site).subquery()
-# One array per sensor column, which saves a second statement.
+# One array per sensor column saves a second statement. A join here would lose the sensors' order.
 SENSOR_ARRAYS = select(
     *(func.array_agg(column).label(f"sensor_{column.name}") for column in SENSORS.c)
 ).lateral()
