@@ -41,6 +41,7 @@ SELECT_PEOPLE = (
         func.max(PRESENCE_TIMES.c.located_at).label("located_at"),
     )
     .join_from(User, PRESENCE_TIMES, PRESENCE_TIMES.c.user_id == User.id)
+    # With the join alone, PostgreSQL would scan every user.
     .where(match_selected(User.id, select(PRESENCE_TIMES.c.user_id).correlate(None)))
     .group_by(User.id)
     .order_by(User.display_name, User.id)
