@@ -43,7 +43,7 @@ TERM_NGRAMS = func.array(
 def build_search_index(name: str) -> Index:
     return Index(
         name,
-        literal_column(INDEXED_NGRAMS.name),
+        INDEXED_NGRAMS,
         postgresql_using="gin",
         # Every search scans the pending list, whose default size is 4,096 kB.
         postgresql_with={"gin_pending_list_limit": 128},

@@ -56,10 +56,11 @@ SELECT_PAYLOADS = (
     .outerjoin(Acknowledger, Acknowledger.id == Alert.ack_by)
     .outerjoin(Resolver, Resolver.id == Alert.resolved_by)
 )
-SELECT_ASSIGNED_ALERTS = SELECT_PAYLOADS.add_columns(IS_UNREAD).join(
-    SiteAssignment, IS_ASSIGNED_ALERT
+SELECT_ASSIGNED_ALERT = (
+    SELECT_PAYLOADS.add_columns(IS_UNREAD)
+    .join(SiteAssignment, IS_ASSIGNED_ALERT)
+    .where(Alert.id == bindparam("alert_id"))
 )
-SELECT_ASSIGNED_ALERT = SELECT_ASSIGNED_ALERTS.where(Alert.id == bindparam("alert_id"))
 SELECT_UNREAD_COUNT = select(func.count()).select_from(
     select(Alert.id)
     .join(SiteAssignment, IS_ASSIGNED_ALERT)

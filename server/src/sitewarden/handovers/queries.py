@@ -155,6 +155,7 @@ def _build_page_statement(
     if direction:
         keys = keys.where(DIRECTION_CONDITIONS[direction])
     if state == HandoverState.PENDING:
+        # A comparison of `state` could not use the partial indexes.
         keys = keys.where(IS_PENDING)
     elif state:
         keys = keys.where(HandoverRequest.state == state)
